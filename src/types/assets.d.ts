@@ -1,0 +1,6 @@
+declare module '*.bin' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.css';
