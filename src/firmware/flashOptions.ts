@@ -1,3 +1,5 @@
+import { KIB, MIB } from '@/base/bytes';
+
 export const FLASH_MODES = ['keep', 'qio', 'qout', 'dio', 'dout'] as const;
 
 // prettier-ignore
@@ -22,3 +24,9 @@ export const KEEP_OPTIONS: FlashOptions = {
   flashFreq: 'keep',
   flashSize: 'keep',
 };
+
+/** Null for `keep`. */
+export function flashSizeInBytes(size: FlashSize): number | null {
+  if (size === 'keep') return null;
+  return parseInt(size, 10) * (size.endsWith('KB') ? KIB : MIB);
+}
