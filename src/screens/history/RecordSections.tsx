@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { formatAddress, formatDateTime, formatDuration, formatSize } from '@/base/format';
+import { flashBaudLabel } from '@/components/BaudRow';
+import { RowGroup } from '@/components/Card';
+import { CopyRow } from '@/components/CopyRow';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { ValueRow } from '@/components/ValueRow';
+import { durationMs, totalSize } from '@/storage/recordFigures';
+import type { FlashRecord } from '@/storage/schemas';
+
+interface RecordSectionsProps {
+  record: FlashRecord;
+}
+
+export function RecordSections({ record }: RecordSectionsProps): ReactElement {
+  const { entries, keptRanges, bytesSkipped, options } = record;
+  const written = totalSize(entries) - totalSize(keptRanges) - bytesSkipped;
+  const headerRows = Object.entries({
+    'Flash mode': options.flashMode,
+    'Flash frequency': options.flashFreq,
+    'Flash size': options.flashSize,
+  }).filter(([, value]) => value !== 'keep');
+
+  return (
+    <>
+      <Section label="Board">
+        <RowGroup>
+          <ValueRow label="Device" value={record.deviceName} />
+          <ValueRow label="Chip" value={record.chipFamily} />
+          {record.mac ? <CopyRow label="MAC" value={record.mac} /> : null}
+        </RowGroup>
+      </Section>
+      {entries.length > 0 && (
+        <Section label="Firmware">
+          {entries.map(({ firmwareName, offset, sizeBytes, md5 }, index) => (
+            <RowGroup key={index}>
+              <ListRow
+                title={firmwareName}
+                detail={`${formatSize(sizeBytes)} at ${formatAddress(offset)}`}
+              />
+              <CopyRow label="MD5" value={md5} />
+            </RowGroup>
+          ))}
+        </Section>
+      )}
+      {keptRanges.length > 0 && (
+        <Section label="Kept on the board">
+          <RowGroup>
+            {keptRanges.map(({ label, offset, sizeBytes }) => (
+              <ValueRow
+                key={offset}
+                label={label}
+                value={`${formatSize(sizeBytes)} at ${formatAddress(offset)}`}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section label="Flash">
+        <RowGroup>
+          <ValueRow label="Started" value={formatDateTime(record.startedAt)} />
+          {record.errorCode !== 'INTERRUPTED' && (
+            <ValueRow label="Duration" value={formatDuration(durationMs(record))} />
+          )}
+          {record.result === 'success' && (
+            <ValueRow label="Written" value={formatSize(Math.max(0, written))} />
+          )}
+          {bytesSkipped > 0 && (
+            <ValueRow label="Already matched" value={formatSize(bytesSkipped)} />
+          )}
+          <ValueRow label="Baud rate" value={flashBaudLabel(record.baud)} />
+          <ValueRow label="Erase all" value={record.eraseAll ? 'Yes' : 'No'} />
+          {headerRows.map(([label, value]) => (
+            <ValueRow key={label} label={label} value={value} />
+          ))}
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

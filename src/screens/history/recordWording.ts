@@ -1,0 +1,28 @@
+import { ERROR_HELP, type BootpinError, type ErrorCode } from '@/base/errors';
+import type { BadgeProps } from '@/components/Badge';
+import type { FlashRecord, FlashResult } from '@/storage/schemas';
+
+export const RESULT_LOOKS: Record<FlashResult | 'running', Required<BadgeProps>> = {
+  success: { label: 'Success', tone: 'good', icon: 'checkmark-circle' },
+  failed: { label: 'Failed', tone: 'bad', icon: 'close-circle' },
+  cancelled: { label: 'Cancelled', tone: 'warn', icon: 'remove-circle' },
+  running: { label: 'Flashing', tone: 'neutral', icon: 'flash' },
+};
+
+/** Names a flash by its largest file: every layout begins with the same bootloader.bin. */
+export function recordTitle({ entries }: FlashRecord): string {
+  if (entries.length === 0) return 'No firmware';
+  const largest = entries.reduce((a, b) => (b.sizeBytes > a.sizeBytes ? b : a));
+  return largest.firmwareName;
+}
+
+function isErrorCode(code: string): code is ErrorCode {
+  return Object.keys(ERROR_HELP).includes(code);
+}
+
+export function recordError(record: FlashRecord): Pick<BootpinError, 'code' | 'message'> | null {
+  if (record.result === 'success') return null;
+  const stored = record.errorCode ?? (record.result === 'cancelled' ? 'CANCELLED' : '');
+  const code = isErrorCode(stored) ? stored : 'UNEXPECTED';
+  return { code, message: record.errorMessage ?? ERROR_HELP[code].text };
+}
