@@ -58,6 +58,12 @@ export const ERROR_HELP = {
     steps: [BETTER_CABLE, 'Retry. Whatever was already written is skipped.'],
     tip: 'cables',
   },
+  BOARD_CHANGED: {
+    title: 'Another board answered',
+    text: 'The link broke, and the chip that came back is not the one this job began on. It was left untouched.',
+    steps: ['Connect the board that you mean to flash, then retry.'],
+    tip: null,
+  },
   UNKNOWN_CHIP: {
     title: 'This chip is not supported',
     text: 'The chip answered, but Bootpin does not know it. Nothing was changed.',
@@ -84,6 +90,12 @@ export const ERROR_HELP = {
     text: 'Secure boot or flash encryption is on, and plain firmware could leave it unable to start for good. Nothing was changed.',
     steps: ['Update it with its maker’s own tool.'],
     tip: null,
+  },
+  FLASH_FAILED: {
+    title: 'The flash memory failed',
+    text: 'The chip answers, but reports that it cannot read, erase or write its flash.',
+    steps: [BETTER_CABLE, 'Disconnect anything wired to the flash pins.', 'Retry.'],
+    tip: 'recovery',
   },
   VERIFY_MISMATCH: {
     title: 'The flash does not match the file',

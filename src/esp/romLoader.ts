@@ -1,0 +1,99 @@
+import { type ByteRange, concatBytes, KIB } from '@/base/bytes';
+
+import type { Chip } from './chips';
+import { Compressor } from './compressor';
+import { linkFault } from './faults';
+import type { Link } from './link';
+import { type Loader, requestMd5, writeTimeoutMs } from './loader';
+import { dataRequest, request } from './protocol';
+import { type Region, splitRange, splitRegion } from './region';
+
+const FRAME_SIZE = KIB;
+const READ_SIZE = 64;
+const DIGEST_LENGTH = 32;
+
+/**
+ * Unless it is told the exact number of frames, and each is full, the ROM writes wrong bytes. So
+ * a stream is compressed before it is sent, and a long region becomes several streams.
+ */
+const STREAM_SIZE = 256 * KIB;
+
+/** Flashing through the loader in the chip's ROM: slower than the stub, but always there. */
+export class RomLoader implements Loader {
+  constructor(
+    private readonly link: Link,
+    private readonly chip: Chip,
+  ) {}
+
+  async md5(range: ByteRange): Promise<string> {
+    const digest = await requestMd5(this.link, range, DIGEST_LENGTH);
+    return String.fromCharCode(...digest).toLowerCase();
+  }
+
+  async read(range: ByteRange): Promise<Uint8Array> {
+    const bytes = new Uint8Array(range.sizeBytes);
+    for (const { offset, sizeBytes } of splitRange(range, READ_SIZE)) {
+      const skip = offset % READ_SIZE;
+      const { data } = await this.link.command(
+        request('READ_FLASH_SLOW', offset - skip, READ_SIZE),
+      );
+      if (data.length !== READ_SIZE) throw linkFault('The chip sent too little of its flash.');
+      bytes.set(data.subarray(skip, skip + sizeBytes), offset - range.offset);
+    }
+    return bytes;
+  }
+
+  /** The ROM has no erase command, but erases all that a write announces. */
+  erase(range: ByteRange): Promise<void> {
+    return this.begin('FLASH_BEGIN', range, range.sizeBytes / FRAME_SIZE);
+  }
+
+  async write(region: Region, onProgress: (takenBytes: number) => void): Promise<void> {
+    let sending = Promise.resolve();
+    for (const part of splitRegion(region, STREAM_SIZE)) {
+      const [stream] = await Promise.all([this.compress(part), sending]);
+      sending = this.send(part, stream, (share) =>
+        onProgress(part.offset - region.offset + Math.floor(share * part.sizeBytes)),
+      );
+    }
+    await sending;
+  }
+
+  private async compress(part: Region): Promise<Uint8Array> {
+    const compressor = new Compressor(part, 16 * KIB, this.link.clock);
+    const chunks: Uint8Array[] = [];
+    for (let chunk = await compressor.next(); chunk; chunk = await compressor.next()) {
+      chunks.push(chunk.bytes);
+    }
+    return concatBytes(chunks);
+  }
+
+  /** No END follows: each frame is written before it is answered, and END can quit the loader. */
+  private async send(
+    range: ByteRange,
+    stream: Uint8Array,
+    onShare: (share: number) => void,
+  ): Promise<void> {
+    const frameCount = Math.ceil(stream.length / FRAME_SIZE);
+    await this.begin('DEFLATE_BEGIN', range, frameCount);
+    for (let sequence = 0; sequence < frameCount; sequence++) {
+      const payload = stream.subarray(sequence * FRAME_SIZE, (sequence + 1) * FRAME_SIZE);
+      // One frame of filler can stand for the whole range.
+      const timeoutMs = writeTimeoutMs(range.sizeBytes);
+      await this.link.command(dataRequest('DEFLATE_DATA', sequence, payload), timeoutMs);
+      onShare((sequence + 1) / frameCount);
+    }
+  }
+
+  private async begin(
+    command: 'FLASH_BEGIN' | 'DEFLATE_BEGIN',
+    { offset, sizeBytes }: ByteRange,
+    frameCount: number,
+  ): Promise<void> {
+    const unencrypted = this.chip.romHasShortBegin ? [] : [0];
+    await this.link.command(
+      request(command, sizeBytes, frameCount, FRAME_SIZE, offset, ...unencrypted),
+      writeTimeoutMs(sizeBytes),
+    );
+  }
+}
