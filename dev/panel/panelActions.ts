@@ -1,0 +1,37 @@
+import { KIB } from '@/base/bytes';
+import type { Switches, Workbench } from '@dev/sim/workbench';
+
+import type { PanelAction } from './PillRow';
+
+export const FAULT_SWITCHES: readonly { name: keyof Switches; label: string; detail: string }[] = [
+  { name: 'denyPermission', label: 'Deny permission', detail: 'The next time Android asks' },
+  { name: 'weakCable', label: 'Weak cable', detail: 'Damages bytes above 230400 baud' },
+  { name: 'writeProtect', label: 'Write-protected flash', detail: 'Ignores erases and writes' },
+  { name: 'stubHangs', label: 'Stub hangs', detail: 'Leaves only the ROM to flash with' },
+];
+
+export function mishapsDuringFlash(workbench: Workbench): PanelAction[] {
+  const whileWriting = (label: string, mishap: () => void): PanelAction => ({
+    label,
+    onPress: () => workbench.board.faults.after(1, 'bytesWritten', mishap),
+  });
+  const glitch = (kind: 'lose' | 'corrupt'): void =>
+    workbench.board.faults.glitch({ direction: 'toBoard', kind, afterBytes: 12 });
+  return [
+    whileWriting('Pull the cable', () => workbench.unplug()),
+    { label: 'Pull it at 256 KiB', onPress: () => workbench.unplugAfter(256 * KIB) },
+    whileWriting('Lose power', () => workbench.board.brownOut()),
+    whileWriting('Lose a byte', () => glitch('lose')),
+    whileWriting('Corrupt a byte', () => glitch('corrupt')),
+    whileWriting('Reply 5 s late', () => workbench.board.faults.delayNextReply(5000)),
+  ];
+}
+
+export function firmwareMishaps(workbench: Workbench): PanelAction[] {
+  return [
+    { label: 'Crash', onPress: () => workbench.board.crash() },
+    { label: 'Brown out', onPress: () => workbench.board.brownOut() },
+    { label: 'Hang', onPress: () => workbench.board.halt() },
+    { label: 'Flood at 2 Mbaud', onPress: () => workbench.board.flood() },
+  ];
+}
