@@ -1,0 +1,149 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useSyncExternalStore } from 'react';
+import { FlatList, type ScaledSize, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { Typography } from '@/components/Typography';
+import type { Line } from '@/console/line';
+import type { LiveLog, LiveLogState } from '@/console/liveLog';
+import { COLUMN_WIDTH, typeScale } from '@/theme';
+
+import { NO_MATCH_TEXT } from './FilterBar';
+import { LogPane } from './LogPane';
+import { LogRow } from './LogRow';
+import type { LineSelection } from './useLineSelection';
+
+/** Scrolling further than this from the newest line pauses the view. */
+const FOLLOW_DISTANCE = 12;
+const [FONT_SIZE, ROW_HEIGHT] = typeScale.caption;
+const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
+/** In an inverted list, this puts a short log at the top. */
+const FILL_FROM_TOP = { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 } as const;
+
+interface LiveOutputProps {
+  log: LiveLog;
+  showTimes: boolean;
+  selection: LineSelection;
+  /** Shown until the board has printed something. */
+  silentHint: string;
+}
+
+/**
+ * The list is inverted, so that following the log takes no scrolling. The newest screenful is its
+ * header, which costs no list bookkeeping; older lines become items only once the view is paused.
+ */
+export function LiveOutput({
+  log,
+  showTimes,
+  selection,
+  silentHint,
+}: LiveOutputProps): ReactElement {
+  const { lines, paused, linesSincePause, hasOutput } = useStateWhileInFront(log);
+  const list = useRef<FlatList<Line>>(null);
+  const scrolledAway = useRef(false);
+  const pausedByScroll = useRef(false);
+  const tailLength = linesToFill(lines, useWindowDimensions());
+  const { pick, holds, clear, active: selecting } = selection;
+
+  useEffect(() => {
+    if (paused) return;
+    pausedByScroll.current = false;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    clear();
+  }, [paused, clear]);
+
+  const followScroll = (distance: number): void => {
+    const away = distance > FOLLOW_DISTANCE;
+    if (away === scrolledAway.current) return;
+    scrolledAway.current = away;
+    if (away && !paused) {
+      pausedByScroll.current = true;
+      log.pause();
+    } else if (!away && pausedByScroll.current && !selecting) {
+      log.follow();
+    }
+  };
+  const pickLine = (id: number): void => {
+    log.pause();
+    pick(id);
+  };
+  const row = (line: Line): ReactElement => (
+    <LogRow
+      key={line.id}
+      line={line}
+      showTime={showTimes}
+      selected={holds(line)}
+      onPick={pickLine}
+    />
+  );
+  const filterHint = lines.length === 0 ? NO_MATCH_TEXT : null;
+
+  return (
+    <LogPane hint={hasOutput ? filterHint : silentHint}>
+      <FlatList
+        ref={list}
+        inverted
+        role="list"
+        aria-label="Output"
+        tabIndex={0}
+        data={paused ? lines.slice(tailLength) : null}
+        keyExtractor={(line) => String(line.id)}
+        renderItem={({ item }) => row(item)}
+        ListHeaderComponent={<View>{lines.slice(0, tailLength).reverse().map(row)}</View>}
+        contentContainerStyle={FILL_FROM_TOP}
+        onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        windowSize={7}
+        maxToRenderPerBatch={20}
+      />
+      {paused && <JumpPill newLines={linesSincePause} onPress={() => log.follow()} />}
+    </LogPane>
+  );
+}
+
+interface JumpPillProps {
+  newLines: number;
+  onPress: () => void;
+}
+
+function JumpPill({ newLines, onPress }: JumpPillProps): ReactElement {
+  return (
+    <Touchable
+      aria-label="Jump to newest"
+      onPress={onPress}
+      className="absolute bottom-0 justify-center self-center active:opacity-70"
+    >
+      <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-silver px-3">
+        <Icon name="arrow-down" tone="inverse" size={14} />
+        <Typography variant="tag" tone="inverse">
+          Jump to newest{newLines > 0 ? ` (+${newLines})` : ''}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A tab behind others stays mounted, and must not redraw at the board's pace. */
+function useStateWhileInFront({ store }: LiveLog): LiveLogState {
+  return useSyncExternalStore(
+    useIsFocused() ? store.subscribe : subscribeToNothing,
+    store.getState,
+  );
+}
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+/** How many of the first `lines` fill the whole window, and so more than fill the list. */
+function linesToFill(lines: readonly Line[], { width, height, fontScale }: ScaledSize): number {
+  const columns = Math.min(width, COLUMN_WIDTH) / (CHARACTER_WIDTH * fontScale);
+  let rowsLeft = height / (ROW_HEIGHT * fontScale);
+  let count = 0;
+  while (count < lines.length && rowsLeft > 0) {
+    rowsLeft -= Math.max(1, Math.ceil(lines[count].text.length / columns));
+    count++;
+  }
+  return count;
+}
