@@ -1,4 +1,4 @@
-import { KIB } from '@/base/bytes';
+import { alignUp, KIB } from '@/base/bytes';
 
 import { Emitter } from '../emitter';
 import type { Direction, Faults } from '../faults';
@@ -7,6 +7,9 @@ import type { Timeline } from '../time/timeline';
 import type { Timing } from '../time/timing';
 
 export const DEFAULT_BAUD = 115200;
+
+/** The chip takes this many bytes in one interrupt, with no turn of its main loop between. */
+const BURST_SIZE = 64;
 
 /** How far apart two UARTs' rates may be. */
 const BAUD_TOLERANCE = 0.03;
@@ -90,7 +93,8 @@ export class Wire extends Emitter<Record<Direction, Uint8Array>> {
     // Whether a loader is listening matters at each frame border, so each gets its own moment.
     for (let next = 0; next < bytes.length;) {
       const from = next;
-      const to = (next = bytes.indexOf(FRAME_END, from) + 1 || bytes.length);
+      const border = bytes.indexOf(FRAME_END, from) + 1 || bytes.length;
+      const to = (next = Math.min(alignUp(border, BURST_SIZE), bytes.length));
       this.deliver('toBoard', start + to * byteMs, () => {
         const piece = bytes.subarray(from, Math.min(to, limit));
         return this.hear(piece, hostBaud, this.chipBaud);
