@@ -10,6 +10,8 @@ export const ERASED = 0xff;
 /** Lower-case hex MD5. Native on a phone, so it is handed in. */
 export type Md5 = (bytes: Uint8Array) => Promise<string>;
 
+export type Sha256 = Md5;
+
 export interface ByteRange {
   offset: number;
   sizeBytes: number;

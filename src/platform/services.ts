@@ -1,5 +1,6 @@
-import type { Md5 } from '@/base/bytes';
+import type { Md5, Sha256 } from '@/base/bytes';
 import type { Clock } from '@/base/clock';
+import type { BootpinError } from '@/base/errors';
 import type { SourceFile } from '@/base/sourceFile';
 import type { StayAwake } from '@/flashing/stayAwake';
 import type { FileStore, KeyValueStore, StoredPath } from '@/storage/backends';
@@ -10,13 +11,19 @@ export interface Services {
   usb: UsbSerial;
   clock: Clock;
   md5: Md5;
+  sha256: Sha256;
   keyValue: KeyValueStore;
   files: FileStore;
   stayAwake: StayAwake;
+  /** Whether Animated can run off the JS thread. */
+  animatesNatively: boolean;
   /** Resolves with no files if the user backs out. */
   pickFiles(options: { multiple: boolean }): Promise<SourceFile[]>;
   /** Files sent by "Open with" or "Share to", including those that launched the app. */
-  onIncomingFiles(listener: (files: SourceFile[]) => void): Unsubscribe;
+  onIncomingFiles(
+    listener: (files: SourceFile[]) => void,
+    onError: (error: BootpinError) => void,
+  ): Unsubscribe;
   shareFile(path: StoredPath, mimeType: string): Promise<void>;
   copyText(text: string): Promise<void>;
   pasteText(): Promise<string>;

@@ -3,4 +3,9 @@ declare module '*.bin' {
   export default assetId;
 }
 
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.css';
