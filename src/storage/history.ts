@@ -4,6 +4,11 @@ import { merge } from './database/records';
 import type { FlashRecord } from './schemas';
 import type { Tables } from './tables';
 
+/** In milliseconds; never negative, even if the phone's clock was set back during the flash. */
+export function durationOf({ startedAt, endedAt }: FlashRecord): number {
+  return Math.max(0, Date.parse(endedAt) - Date.parse(startedAt));
+}
+
 export class History {
   readonly store: StoreApi<readonly FlashRecord[]>;
   private readonly tables: Tables;

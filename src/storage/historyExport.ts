@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { formatAddress, formatDateTime } from '@/base/format';
 
-import { durationMs } from './recordFigures';
+import { durationOf } from './history';
 import { FORMAT_VERSION, type FlashRecord, type RecordEntry } from './schemas';
 
 export type ExportFormat = 'json' | 'zip' | 'csv';
@@ -33,7 +33,7 @@ const eachEntry =
 
 const CSV_COLUMNS: Record<string, (record: FlashRecord) => unknown> = {
   started_at: (record) => record.startedAt,
-  duration_s: (record) => durationMs(record) / 1000,
+  duration_s: (record) => durationOf(record) / 1000,
   result: (record) => record.result,
   error_code: (record) => record.errorCode,
   device: (record) => record.deviceName,

@@ -65,18 +65,6 @@ export class Layouts {
     });
   }
 
-  duplicate(id: string): Promise<SavedLayout> {
-    const { database, layouts } = this.tables;
-    return database.transact((change) => {
-      const original = change.get(layouts, id, 'This layout');
-      const taken = new Set(change.read(layouts).map((layout) => layout.name));
-      let name = `${original.name} copy`;
-      for (let number = 2; taken.has(name); number++) name = `${original.name} copy ${number}`;
-      const entries = this.find(id)?.entries ?? [];
-      return putLayout(this.tables, change, { ...original, id: undefined, name, entries });
-    });
-  }
-
   usedBy(id: string): Profile[] {
     return this.tables.profiles.store.getState().filter((profile) => profile.layoutId === id);
   }

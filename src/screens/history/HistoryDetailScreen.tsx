@@ -13,7 +13,7 @@ import type { RouteProps } from '@/navigation/routes';
 
 import { FlashAgainButton } from './FlashAgainButton';
 import { RecordSections } from './RecordSections';
-import { recordError } from './recordWording';
+import { recordError, writeSummary } from './recordDisplay';
 import { useIsUnderWay } from './useIsUnderWay';
 
 const TITLE = 'Flash record';
@@ -60,7 +60,7 @@ export function HistoryDetailScreen({ route }: RouteProps<'HistoryDetail'>): Rea
       {error ? (
         <RecoveryCard error={error} />
       ) : (
-        <StateCard tone="good" title="Flashed and verified" />
+        <StateCard tone="good" title="Flashed and verified" text={writeSummary(record)} />
       )}
       <RecordSections record={record} />
     </Screen>

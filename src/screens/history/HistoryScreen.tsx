@@ -20,7 +20,7 @@ import { FLASH_RESULTS, type FlashResult } from '@/storage/schemas';
 import { ExportButton } from './ExportButton';
 import { searchHistory } from './historySearch';
 import { RecordRow } from './RecordRow';
-import { RESULT_LOOKS } from './recordWording';
+import { RESULT_BADGES } from './recordDisplay';
 
 export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
   const deviceId = route.params?.deviceId;
@@ -83,7 +83,7 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
       </View>
       <FilterPills
         values={FLASH_RESULTS}
-        labelOf={(value) => RESULT_LOOKS[value].label}
+        labelOf={(value) => RESULT_BADGES[value].label}
         chosen={result}
         onChange={setResult}
       />

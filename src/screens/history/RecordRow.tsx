@@ -5,10 +5,10 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useNav } from '@/hooks/useNav';
-import { durationMs } from '@/storage/recordFigures';
+import { durationOf } from '@/storage/history';
 import type { FlashRecord } from '@/storage/schemas';
 
-import { recordTitle, RESULT_LOOKS } from './recordWording';
+import { recordTitle, RESULT_BADGES } from './recordDisplay';
 import { useIsUnderWay } from './useIsUnderWay';
 
 interface RecordRowProps {
@@ -19,7 +19,7 @@ export function RecordRow({ record }: RecordRowProps): ReactElement {
   const { id, startedAt, deviceName, mac, result, chipFamily, entries } = record;
   const nav = useNav();
   const underWay = useIsUnderWay(id);
-  const took = underWay ? '' : ` · ${formatDuration(durationMs(record))}`;
+  const took = underWay ? '' : ` · ${formatDuration(durationOf(record))}`;
   return (
     <Card>
       <ListRow
@@ -27,7 +27,7 @@ export function RecordRow({ record }: RecordRowProps): ReactElement {
         detail={[formatDateTime(startedAt) + took, deviceName, mac].filter(Boolean).join('\n')}
         onPress={() => nav.navigate('HistoryDetail', { id })}
       >
-        <Badge {...RESULT_LOOKS[underWay ? 'running' : result]} />
+        <Badge {...RESULT_BADGES[underWay ? 'running' : result]} />
         <Badge icon="hardware-chip-outline" label={chipFamily} />
         {entries.length > 1 && <Badge label={formatCount(entries.length, 'file')} />}
       </ListRow>

@@ -7,7 +7,7 @@ import { CopyRow } from '@/components/CopyRow';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { ValueRow } from '@/components/ValueRow';
-import { durationMs, totalSize } from '@/storage/recordFigures';
+import { durationOf } from '@/storage/history';
 import type { FlashRecord } from '@/storage/schemas';
 
 interface RecordSectionsProps {
@@ -15,8 +15,7 @@ interface RecordSectionsProps {
 }
 
 export function RecordSections({ record }: RecordSectionsProps): ReactElement {
-  const { entries, keptRanges, bytesSkipped, options } = record;
-  const written = totalSize(entries) - totalSize(keptRanges) - bytesSkipped;
+  const { entries, keptRanges, options } = record;
   const headerRows = Object.entries({
     'Flash mode': options.flashMode,
     'Flash frequency': options.flashFreq,
@@ -62,13 +61,7 @@ export function RecordSections({ record }: RecordSectionsProps): ReactElement {
         <RowGroup>
           <ValueRow label="Started" value={formatDateTime(record.startedAt)} />
           {record.errorCode !== 'INTERRUPTED' && (
-            <ValueRow label="Duration" value={formatDuration(durationMs(record))} />
-          )}
-          {record.result === 'success' && (
-            <ValueRow label="Written" value={formatSize(Math.max(0, written))} />
-          )}
-          {bytesSkipped > 0 && (
-            <ValueRow label="Already matched" value={formatSize(bytesSkipped)} />
+            <ValueRow label="Duration" value={formatDuration(durationOf(record))} />
           )}
           <ValueRow label="Baud rate" value={flashBaudLabel(record.baud)} />
           <ValueRow label="Erase all" value={record.eraseAll ? 'Yes' : 'No'} />

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { BaudRow } from '@/components/BaudRow';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { ChoiceRow, type Choice } from '@/components/ChoiceSheet';
@@ -10,13 +9,13 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
-import { ToggleRow } from '@/components/ToggleRow';
 import { CHIP_FAMILIES } from '@/esp/chips';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNav } from '@/hooks/useNav';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { RouteProps } from '@/navigation/routes';
+import { RunSettingsRows } from '@/screens/flash/RunSettingsRows';
 
 import { readForm, startForm, type ProfileForm } from './profileForm';
 import { ProfileSourceFields } from './ProfileSourceFields';
@@ -102,7 +101,7 @@ export function ProfileFormScreen({ route }: RouteProps<'ProfileForm'>): ReactEl
         error={shownErrors.source}
         onChange={change}
       />
-      <Section label="How to flash" note="Bootpin asks before it flashes a chip of another family.">
+      <Section label="How to flash">
         <RowGroup>
           <ChoiceRow
             label="Chip family"
@@ -110,14 +109,8 @@ export function ProfileFormScreen({ route }: RouteProps<'ProfileForm'>): ReactEl
             value={form.chipFamily}
             onChange={(chipFamily) => change({ chipFamily })}
           />
-          <BaudRow value={form.baud} onChange={(baud) => change({ baud })} />
-          <ToggleRow
-            label="Erase all"
-            detail="Wipes settings and files too"
-            value={form.eraseAll}
-            onChange={(eraseAll) => change({ eraseAll })}
-          />
         </RowGroup>
+        <RunSettingsRows value={form} onChange={change} />
       </Section>
     </Screen>
   );

@@ -1,8 +1,11 @@
 import { ERROR_HELP, type BootpinError, type ErrorCode } from '@/base/errors';
+import { formatSize } from '@/base/format';
 import type { BadgeProps } from '@/components/Badge';
 import type { FlashRecord, FlashResult } from '@/storage/schemas';
 
-export const RESULT_LOOKS: Record<FlashResult | 'running', Required<BadgeProps>> = {
+export { durationOf } from '@/storage/history';
+
+export const RESULT_BADGES: Record<FlashResult | 'running', Required<BadgeProps>> = {
   success: { label: 'Success', tone: 'good', icon: 'checkmark-circle' },
   failed: { label: 'Failed', tone: 'bad', icon: 'close-circle' },
   cancelled: { label: 'Cancelled', tone: 'warn', icon: 'remove-circle' },
@@ -14,6 +17,18 @@ export function recordTitle({ entries }: FlashRecord): string {
   if (entries.length === 0) return 'No firmware';
   const largest = entries.reduce((a, b) => (b.sizeBytes > a.sizeBytes ? b : a));
   return largest.firmwareName;
+}
+
+/** For a success: `Wrote 128 KiB, 2.4 MiB already matched`. */
+export function writeSummary({ entries, keptRanges, bytesSkipped }: FlashRecord): string {
+  const written = totalSize(entries) - totalSize(keptRanges) - bytesSkipped;
+  if (written <= 0) return `All ${formatSize(bytesSkipped)} already matched`;
+  const matched = bytesSkipped > 0 ? `, ${formatSize(bytesSkipped)} already matched` : '';
+  return `Wrote ${formatSize(written)}${matched}`;
+}
+
+function totalSize(parts: readonly { sizeBytes: number }[]): number {
+  return parts.reduce((sum, part) => sum + part.sizeBytes, 0);
 }
 
 function isErrorCode(code: string): code is ErrorCode {
