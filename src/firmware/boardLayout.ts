@@ -1,7 +1,7 @@
 import { erasedBytes, SECTOR_SIZE } from '@/base/bytes';
 import { chipByFamily } from '@/esp/chips';
 
-import { walkFlash, type FlashWalk, type ReadFlash } from './flashWalk';
+import { walkFlash, walkMemory, type FlashWalk, type ReadFlash } from './flashWalk';
 import { IMAGE_HEAD_BYTES, isDirectBoot, parseImageHeader, type AppName } from './imageHeader';
 import {
   bootOrder,
@@ -46,6 +46,11 @@ export function readBoardLayout(
   flashSizeBytes: number,
 ): Promise<BoardLayout> {
   return walkFlash(walkLayout(chipFamily, flashSizeBytes), read);
+}
+
+/** The same board after an erase. */
+export function blankLayout({ chipFamily, flashSizeBytes }: BoardLayout): BoardLayout {
+  return walkMemory(walkLayout(chipFamily, flashSizeBytes), (_, length) => erasedBytes(length));
 }
 
 export function bootloaderOffsetOf(chipFamily: string): number {

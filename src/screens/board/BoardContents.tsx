@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+
+import { formatSize } from '@/base/format';
+import { ActionCard } from '@/components/ActionCard';
+import { Button } from '@/components/Button';
+import { StateCard } from '@/components/StateCard';
+
+import { verdictOn } from './boardAreas';
+import { BoardMap } from './BoardMap';
+import { EraseSheet } from './EraseSheet';
+import type { BoardWork, TargetBoard } from './useBoardWork';
+
+interface BoardContentsProps {
+  board: TargetBoard;
+  work: BoardWork;
+}
+
+export function BoardContents({ board, work }: BoardContentsProps): ReactElement {
+  const [isAskingToErase, setIsAskingToErase] = useState(false);
+  const { chip, layout } = board;
+  if (Object.values(chip.security).some(Boolean)) {
+    return (
+      <StateCard
+        tone="warn"
+        icon="lock-closed-outline"
+        title="This chip is locked"
+        text="Secure boot or flash encryption is on, so Bootpin does not read, back up or erase it."
+      />
+    );
+  }
+  return (
+    <>
+      {layout ? (
+        !work.outcome.isErased && <StateCard {...verdictOn(layout)} />
+      ) : (
+        <Button icon="refresh" label="Read the board" onPress={() => work.read(board.usbId)} />
+      )}
+      <ActionCard
+        emphasis={layout?.hasBootloader ? 'primary' : 'secondary'}
+        icon="download-outline"
+        label="Back up the board"
+        detail={`All ${chip.flashSizeBytes ? formatSize(chip.flashSizeBytes) : 'of it'}, to the Library`}
+        onPress={() => work.backUp(board, null)}
+      />
+      {layout && <BoardMap layout={layout} onBackUp={(area) => work.backUp(board, area)} />}
+      <Button
+        emphasis="danger"
+        icon="trash-outline"
+        label="Erase board"
+        onPress={() => setIsAskingToErase(true)}
+      />
+      {isAskingToErase && (
+        <EraseSheet
+          chip={chip}
+          onErase={(options) => work.erase(board, options)}
+          onClose={() => setIsAskingToErase(false)}
+        />
+      )}
+    </>
+  );
+}
