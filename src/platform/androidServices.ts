@@ -26,5 +26,6 @@ export function createAndroidServices(): Services {
     },
     pasteText: () => getStringAsync(),
     readAsset,
+    animatesNatively: true,
   };
 }
