@@ -6,6 +6,8 @@ export interface CommandEntry {
   name: string;
   /** Tells two files with one name apart. Without it, they count as different. */
   md5?: string;
+  /** Where the file is, if that is already settled. */
+  path?: string;
 }
 
 export interface CommandJob {
@@ -38,14 +40,15 @@ export function pathsFor(entries: readonly CommandEntry[]): string[] {
     const clashes = names.some(
       (other, at) => other.toLowerCase() === name.toLowerCase() && folders[at] !== folders[index],
     );
-    return clashes ? `${folders[index]}/${name}` : name;
+    return entries[index].path ?? (clashes ? `${folders[index]}/${name}` : name);
   });
 }
 
 /** Quoted for a POSIX shell, whose rules esptool also applies to an argument file. */
 function fileArgument(path: string): string {
   // Quotes do not stop esptool from reading `-x` as an option or `@x` as an argument file.
-  const literal = /^[-@]/.test(path) ? `./${path}` : path;
+  // A name such as `0x1000` would look like an address to a reader.
+  const literal = /^([-@]|0x[0-9a-f]+$)/i.test(path) ? `./${path}` : path;
   return /^[\w./+-]+$/.test(literal) ? literal : `'${literal.replace(/'/g, `'"'"'`)}'`;
 }
 

@@ -1,0 +1,57 @@
+import type { Build } from '@/firmware/bundle/build';
+import type { Member } from '@/firmware/bundle/member';
+import type { Firmware } from '@/storage/schemas';
+
+import type { Review, ReviewPart } from './review';
+
+export interface BusyStep {
+  kind: 'busy';
+  text: string;
+  canCancel: boolean;
+}
+
+export interface DuplicateStep {
+  kind: 'duplicate';
+  duplicates: readonly { name: string; existingName: string }[];
+  answer(keepBoth: boolean): void;
+}
+
+export interface PasteStep {
+  kind: 'paste';
+  /** What was last given, and why it would not do. */
+  text: string;
+  error?: string;
+  answer(text: string): void;
+}
+
+export interface BuildStep {
+  kind: 'build';
+  title: string;
+  builds: readonly Build[];
+  canAddFilesOnly: boolean;
+  answer(choice: Build | 'filesOnly'): void;
+}
+
+export type NextStep = 'flash' | 'open';
+
+export type ReviewAnswer =
+  | { action: 'save'; next: NextStep }
+  | { action: 'setErase'; eraseAll: boolean }
+  /** Without a part, the picked files are matched to the parts by name. */
+  | { action: 'pickFiles'; part?: ReviewPart }
+  | { action: 'useFile'; part: ReviewPart; source: Member | Firmware }
+  | { action: 'back' }
+  | { action: 'filesOnly' };
+
+export interface ReviewStep {
+  kind: 'review';
+  review: Review;
+  /** Why the last answer changed nothing. */
+  error?: string;
+  canGoBack: boolean;
+  canAddFilesOnly: boolean;
+  answer(answer: ReviewAnswer): void;
+}
+
+/** What an import is doing or asking. */
+export type Step = BusyStep | DuplicateStep | PasteStep | BuildStep | ReviewStep;
