@@ -58,6 +58,11 @@ export class Connection {
     this.recovery = new Recovery(link.clock);
   }
 
+  /** Null until a board has answered. */
+  get chip(): ChipInfo | null {
+    return this.identity?.info ?? null;
+  }
+
   /**
    * Runs `work` on the board, and again from its start after each fault, so it must trust nothing
    * from an earlier go. With `mayReattach`, a native-USB board may also leave the bus and return.

@@ -11,6 +11,8 @@ export interface JobEntry {
   bytes: Uint8Array;
   md5: string;
   firmwareId?: string;
+  /** A backup is restored byte for byte, with no question about keeping the board's data. */
+  isBackup?: boolean;
 }
 
 /** What Quick Flash, Studio, a profile and the CLI all hand to a `FlashSession`. */

@@ -7,6 +7,8 @@ export interface Chip {
   imageId: number | null;
   /** The ROM word that tells the chips apart that are too old to report an id. */
   magic?: number;
+  /** The pin behind the BOOT button. Low at reset, it selects download mode. */
+  bootGpio: number;
 
   bootloaderOffset: number;
   /** The low and high half of an image's fourth byte, by esptool's names for the values. */

@@ -16,6 +16,7 @@ export const esp32: Chip = {
   family: 'ESP32',
   imageId: 0,
   magic: 0x00f01d83,
+  bootGpio: 0,
   bootloaderOffset: 0x1000,
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,

@@ -6,6 +6,7 @@ const fuse = fuseBlock(0x60008840);
 export const esp32c2: Chip = {
   family: 'ESP32-C2',
   imageId: 12,
+  bootGpio: 9,
   bootloaderOffset: 0,
   flashFreqCodes: { '60m': 0xf, '30m': 0, '20m': 1, '15m': 2 },
   flashSizeCodes: FLASH_SIZE_CODES,

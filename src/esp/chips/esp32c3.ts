@@ -14,6 +14,7 @@ const fuse = fuseBlock(0x60008844);
 export const esp32c3: Chip = {
   family: 'ESP32-C3',
   imageId: 5,
+  bootGpio: 9,
   bootloaderOffset: 0,
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,

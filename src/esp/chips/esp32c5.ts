@@ -16,6 +16,7 @@ const MHZ_ASSUMED_BY_ROM = bits(0x60096110, 30, 24);
 export const esp32c5: Chip = {
   family: 'ESP32-C5',
   imageId: 23,
+  bootGpio: 28,
   bootloaderOffset: 0x2000,
   flashFreqCodes: { '80m': 0xf, '40m': 0, '20m': 2 },
   flashSizeCodes: FLASH_SIZE_CODES,

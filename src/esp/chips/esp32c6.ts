@@ -6,6 +6,7 @@ const fuse = fuseBlock(0x600b0844);
 export const esp32c6: Chip = {
   family: 'ESP32-C6',
   imageId: 13,
+  bootGpio: 9,
   bootloaderOffset: 0,
   flashFreqCodes: { '80m': 0, '40m': 0, '20m': 2 },
   flashSizeCodes: FLASH_SIZE_CODES,

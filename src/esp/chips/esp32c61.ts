@@ -6,6 +6,7 @@ const fuse = fuseBlock(0x600b4844);
 export const esp32c61: Chip = {
   family: 'ESP32-C61',
   imageId: 20,
+  bootGpio: 9,
   bootloaderOffset: 0,
   flashFreqCodes: { '80m': 0xf, '40m': 0, '20m': 2 },
   flashSizeCodes: FLASH_SIZE_CODES,

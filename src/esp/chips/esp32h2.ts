@@ -6,6 +6,7 @@ const fuse = fuseBlock(0x600b0844);
 export const esp32h2: Chip = {
   family: 'ESP32-H2',
   imageId: 16,
+  bootGpio: 9,
   bootloaderOffset: 0,
   flashFreqCodes: { '48m': 0xf, '24m': 0, '16m': 1, '12m': 2 },
   flashSizeCodes: FLASH_SIZE_CODES,

@@ -43,6 +43,7 @@ async function powerFlash(registers: Registers, revision: number): Promise<void>
 export const esp32p4: Chip = {
   family: 'ESP32-P4',
   imageId: 18,
+  bootGpio: 35,
   bootloaderOffset: 0x2000,
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,

@@ -16,6 +16,7 @@ export const esp32s2: Chip = {
   family: 'ESP32-S2',
   imageId: 2,
   magic: 0x000007c6,
+  bootGpio: 0,
   bootloaderOffset: 0x1000,
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,

@@ -19,6 +19,7 @@ const fusedRevision = revisionIn({
 export const esp32s3: Chip = {
   family: 'ESP32-S3',
   imageId: 9,
+  bootGpio: 0,
   bootloaderOffset: 0,
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,

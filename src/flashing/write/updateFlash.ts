@@ -1,0 +1,89 @@
+import { KIB } from '@/base/bytes';
+import { BootpinError } from '@/base/errors';
+import { formatAddress, formatSize } from '@/base/format';
+import type { Board } from '@/esp/connection';
+import { BLOCK_SIZE, partOf, rangeBetween, type Region, splitRegion } from '@/esp/region';
+import type { Holds } from '@/flashing/holds';
+
+import { Comparison } from './compare';
+import { type ExaminedRegion, isFasterWhole, planFor } from './plan';
+import { type Sector, sectorsOf } from './sectors';
+
+/** About a second of erasing, or less of hashing: progress moves, and a lost reply shows soon. */
+const STEP_SIZE = 512 * KIB;
+
+export interface UpdateEvents {
+  /** The board holds this already, and it is left alone. */
+  onMatched(part: Region): void;
+  /** Comes once, and only if something has to change. */
+  beforeFirstChange?(): Promise<void>;
+  onChanged(part: Region): void;
+  onStage?(stage: 'writing' | 'verifying'): void;
+}
+
+/**
+ * Makes the flash hold the target, by changing only what differs. When it resolves, MD5s taken from
+ * the board cover every byte of the target.
+ */
+export async function updateFlash(
+  board: Board,
+  holds: Holds,
+  target: readonly Region[],
+  events: UpdateEvents,
+): Promise<void> {
+  const { erases, writes, witnesses } = planFor(await examine(board, holds, target, events));
+  if (erases.length + writes.length > 0) await events.beforeFirstChange?.();
+
+  for (const step of inSteps(erases)) {
+    await board.loader.erase(step);
+    events.onChanged(step);
+  }
+
+  events.onStage?.('writing');
+  for (const region of writes) {
+    let reportedTo = region.offset;
+    await board.loader.write(region, (takenBytes) => {
+      events.onChanged(partOf(region, rangeBetween(reportedTo, region.offset + takenBytes)));
+      reportedTo = region.offset + takenBytes;
+    });
+  }
+
+  events.onStage?.('verifying');
+  for (const step of inSteps([...erases, ...writes, ...witnesses])) {
+    if (!(await holds(step))) throw mismatchIn(step);
+  }
+}
+
+async function examine(
+  { wireMsPerByte }: Board,
+  holds: Holds,
+  target: readonly Region[],
+  events: UpdateEvents,
+): Promise<ExaminedRegion[]> {
+  const examined: ExaminedRegion[] = [];
+  for (const region of target) {
+    const comparison = new Comparison(holds);
+    const sectors: Sector[] = [];
+    for (const block of splitRegion(region, BLOCK_SIZE)) {
+      const inBlock = sectorsOf(block);
+      await comparison.examine(block, inBlock);
+      if (isFasterWhole(inBlock, wireMsPerByte)) inBlock.forEach((sector) => (sector.stale = true));
+      inBlock.filter(({ stale }) => !stale).forEach((sector) => events.onMatched(sector));
+      sectors.push(...inBlock);
+    }
+    examined.push({ region, sectors });
+  }
+  return examined;
+}
+
+function inSteps(regions: readonly Region[]): Region[] {
+  return regions.flatMap((region) => splitRegion(region, STEP_SIZE));
+}
+
+function mismatchIn({ offset, sizeBytes }: Region): BootpinError {
+  const where = `the ${formatSize(sizeBytes)} at ${formatAddress(offset)}`;
+  return new BootpinError(
+    'VERIFY_MISMATCH',
+    `The board’s MD5 of ${where} differs from what was sent.`,
+  );
+}
