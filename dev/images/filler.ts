@@ -17,7 +17,7 @@ export function noise(sizeBytes: number, seed = 1): Uint8Array {
   return new Uint8Array(words.buffer).slice(0, sizeBytes);
 }
 
-const REPEATS_IN_256 = 53;
+const REPEATS_IN_256 = 43;
 const REPEAT_WINDOW = 2048;
 
 /** Fresh bytes mixed with short repeats. Like compiled code, it deflates to about 0.58. */

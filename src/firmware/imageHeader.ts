@@ -93,6 +93,6 @@ function appNameOf(head: Uint8Array): AppName | null {
   const version = textField(head, 0x30, 32);
   const projectName = textField(head, 0x50, 32);
   // Every sketch carries the name and version of the tool that built Arduino's libraries.
-  if (projectName === 'arduino-lib-builder') return { projectName: 'Arduino sketch' };
+  if (projectName.endsWith('arduino-lib-builder')) return { projectName: 'Arduino sketch' };
   return { ...(projectName && { projectName }), ...(version && { version }) };
 }

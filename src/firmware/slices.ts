@@ -4,7 +4,7 @@ import { KIB } from '@/base/bytes';
 export type Pause = () => Promise<void>;
 
 /** A loop over this many bytes, a word at a time, takes a few milliseconds without a JIT. */
-const SLICE_BYTES = 512 * KIB;
+const SLICE_BYTES = 128 * KIB;
 
 /** Hands `bytes` to `visit` a slice at a time for as long as it answers true. */
 export async function everySlice(
@@ -13,7 +13,7 @@ export async function everySlice(
   visit: (slice: Uint8Array) => boolean,
 ): Promise<boolean> {
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    if (start > 0) await pause();
+    await pause();
     if (!visit(bytes.subarray(start, start + SLICE_BYTES))) return false;
   }
   return true;

@@ -14,7 +14,7 @@ import type { PlacedJob } from '@/flashing/job';
 
 import { firstThatFits, moveAndBoot, moveTo } from './fixes';
 import { bringsBootloader, layoutAfter } from './overlay';
-import { isSelfContained, type Part } from './parts';
+import { isForAnotherChip, isSelfContained, type Part } from './parts';
 import type { BoardSurvey, Finding, Fix } from './types';
 import { overwriteWarning } from './wording';
 
@@ -32,6 +32,7 @@ export function checkAddresses(
   survey: BoardSurvey,
 ): Finding[] {
   return parts.flatMap((part) => {
+    if (isForAnotherChip(part, survey.chip.chipFamily)) return [];
     const others = parts.filter((other) => other !== part);
     const placement = { part, job, around: layoutAfter(others, job.eraseAll, survey) };
     if (part.kind === 'app') return checkApp(placement) ?? [];

@@ -3,16 +3,28 @@ import { imagesIn } from '@/firmware/contents';
 import { refusalFor } from '@/firmware/foreign';
 import type { PlacedJob } from '@/flashing/job';
 
-import type { Part } from './parts';
+import { isForAnotherChip, type Part } from './parts';
 import type { BoardSurvey, Finding } from './types';
 import { listOf } from './wording';
 
 /** Is each file whole, and made for this chip? */
-export function checkFiles(parts: readonly Part[], job: PlacedJob, survey: BoardSurvey): Finding[] {
-  const chipFinding = checkFamily(parts, job, survey.chip) ?? checkRevision(parts, survey.chip);
-  return [...parts.map((part) => checkWhole(part, survey)), chipFinding].flatMap(
-    (one) => one ?? [],
+export function checkFiles(parts: readonly Part[], survey: BoardSurvey): Finding[] {
+  return [
+    ...parts.map((part) => checkWhole(part, survey)),
+    checkFamily(parts, survey.chip) ?? checkRevision(parts, survey.chip),
+  ].flatMap((finding) => finding ?? []);
+}
+
+/** A profile or bundle may name a chip even where its files do not. */
+export function checkNamedFamily(job: PlacedJob, { chipFamily }: ChipInfo): Finding | null {
+  if (!job.chipFamily || job.chipFamily === chipFamily) return null;
+  return mismatch(
+    `This setup was made for an ${job.chipFamily}, but this board is an ${chipFamily}.`,
   );
+}
+
+function mismatch(text: string): Finding {
+  return { code: 'CHIP_MISMATCH', severity: 'confirm', title: 'Built for another chip', text };
 }
 
 function checkWhole({ entry }: Part, survey: BoardSurvey): Finding | null {
@@ -37,29 +49,15 @@ function checkWhole({ entry }: Part, survey: BoardSurvey): Finding | null {
   };
 }
 
-function checkFamily(
-  parts: readonly Part[],
-  job: PlacedJob,
-  { chipFamily }: ChipInfo,
-): Finding | null {
-  const mismatch = (text: string): Finding => ({
-    code: 'CHIP_MISMATCH',
-    severity: 'confirm',
-    title: 'Built for another chip',
-    text: `${text}, but this board is an ${chipFamily}. It would not start. Get the ${chipFamily} build.`,
-  });
-  const strangers = parts.filter(
-    (part) => (part.chipFamily || imagesIn(part).length > 0) && part.chipFamily !== chipFamily,
+function checkFamily(parts: readonly Part[], { chipFamily }: ChipInfo): Finding | null {
+  const strangers = parts.filter((part) => isForAnotherChip(part, chipFamily));
+  if (strangers.length === 0) return null;
+  const names = listOf(strangers.map(({ entry }) => entry.name));
+  const verb = strangers.length > 1 ? 'are' : 'is';
+  const theirs = strangers[0].chipFamily;
+  return mismatch(
+    `${names} ${verb} built for ${theirs ? `an ${theirs}` : 'another chip'}, but this board is an ${chipFamily}. It would not start. Get the ${chipFamily} build.`,
   );
-  if (strangers.length > 0) {
-    const names = listOf(strangers.map(({ entry }) => entry.name));
-    const family = strangers[0].chipFamily;
-    const verb = strangers.length > 1 ? 'are' : 'is';
-    return mismatch(`${names} ${verb} built for ${family ? `an ${family}` : 'another chip'}`);
-  }
-  return job.chipFamily && job.chipFamily !== chipFamily
-    ? mismatch(`This setup was made for an ${job.chipFamily}`)
-    : null;
 }
 
 function checkRevision(parts: readonly Part[], { revision }: ChipInfo): Finding | null {
@@ -73,7 +71,7 @@ function checkRevision(parts: readonly Part[], { revision }: ChipInfo): Finding 
         code: 'CHIP_REVISION',
         severity: 'confirm',
         title: 'Built for another chip revision',
-        text: `${part.entry.name} needs chip revision ${wanted}, and this chip is ${versionOf(revision)}. It would refuse to start. Get a build for this revision.`,
+        text: `${part.entry.name} needs chip revision ${wanted}, and this chip is ${versionOf(revision)}. It may refuse to start. Get a build for this revision.`,
       };
     }
   }

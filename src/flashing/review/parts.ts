@@ -1,5 +1,5 @@
 import type { ByteRange } from '@/base/bytes';
-import { contentsOf, hasPayloadAfter, type Contents } from '@/firmware/contents';
+import { contentsOf, hasPayloadAfter, imagesIn, type Contents } from '@/firmware/contents';
 import type { PlacedEntry } from '@/flashing/job';
 
 /** An entry, the flash that it takes and what its file holds. */
@@ -19,4 +19,9 @@ export function partOf(entry: PlacedEntry): Part {
 export function isSelfContained({ kind, bootloader, table, entry }: Part): boolean {
   if (kind === 'direct-boot') return true;
   return bootloader !== undefined && !table && hasPayloadAfter(bootloader, entry.bytes);
+}
+
+/** An image with no family is for a chip that Bootpin does not know. */
+export function isForAnotherChip(part: Part, chipFamily: string): boolean {
+  return part.chipFamily ? part.chipFamily !== chipFamily : imagesIn(part).length > 0;
 }

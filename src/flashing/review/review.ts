@@ -2,7 +2,7 @@ import type { PlacedJob } from '@/flashing/job';
 
 import { checkAddresses } from './addressChecks';
 import { checkBoot, checkErase } from './bootChecks';
-import { checkFiles } from './fileChecks';
+import { checkFiles, checkNamedFamily } from './fileChecks';
 import { checkUserData } from './keepData';
 import { partOf } from './parts';
 import { checkSettings } from './settingChecks';
@@ -12,7 +12,7 @@ import type { BoardSurvey, Finding } from './types';
 export function reviewJob(job: PlacedJob, survey: BoardSurvey): Finding[] {
   const { layout } = survey;
   const parts = job.entries.map(partOf);
-  const files = checkFiles(parts, job, survey);
+  const files = checkFiles(parts, survey);
   const restoresAll = parts.some(
     ({ entry, sizeBytes }) => entry.isBackup && sizeBytes === layout.flashSizeBytes,
   );
@@ -21,9 +21,11 @@ export function reviewJob(job: PlacedJob, survey: BoardSurvey): Finding[] {
   const erase = checkErase(job, layout);
   if (erase) return [erase, ...files];
 
-  // A wrong file explains a wrong address, and either explains a broken chain: name the cause.
-  const causes = files.length > 0 ? files : checkAddresses(parts, job, survey);
+  // A wrong file or address explains a broken chain better than the chain does.
+  const causes = [...files, ...checkAddresses(parts, job, survey)];
+  const isMismatchTold = files.some(({ code }) => code === 'CHIP_MISMATCH');
   return [
+    isMismatchTold ? null : checkNamedFamily(job, survey.chip),
     ...causes,
     causes.length > 0 ? null : checkBoot(parts, job, survey),
     ...checkSettings(parts, job, layout),

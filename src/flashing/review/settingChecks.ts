@@ -10,7 +10,7 @@ import type { PlacedJob } from '@/flashing/job';
 
 import { setOptions } from './fixes';
 import type { Part } from './parts';
-import type { Finding } from './types';
+import type { Finding, Fix } from './types';
 
 /** Do the flash size and mode, as built or as chosen, suit this board's flash chip? */
 export function checkSettings(
@@ -21,41 +21,50 @@ export function checkSettings(
   const [patched] = job.entries.flatMap(
     ({ bytes, offset }) => patchableImage(bytes, offset, layout.chipFamily) ?? [],
   );
-  const chosenSize = patched ? flashSizeInBytes(job.options.flashSize) : null;
   return [
-    checkSize(parts, chosenSize, layout),
+    checkTableSize(parts, layout) ?? checkHeaderSize(parts, job, patched, layout),
     patched ? checkMode(job, patched) : checkUnused(job, layout),
   ].flatMap((finding) => finding ?? []);
 }
 
-function checkSize(
-  parts: readonly Part[],
-  chosenSize: number | null,
-  { flashSizeBytes }: BoardLayout,
-): Finding | null {
-  const tooSmall = (claim: string, advice: string): Finding => ({
+function tooSmall(subject: string, neededBytes: number, layout: BoardLayout, fix?: Fix): Finding {
+  const actual = formatSize(layout.flashSizeBytes);
+  return {
     code: 'FLASH_TOO_SMALL',
     severity: 'confirm',
     title: 'Made for a larger flash',
-    text: `${claim} of flash, but this board has ${formatSize(flashSizeBytes)}. It would stop as it starts.${advice}`,
-  });
-
-  for (const part of parts) {
-    if (part.entry.isBackup) continue;
-    // A chosen size replaces the header's, and a merged image goes by its bootloader's.
-    const built = chosenSize === null ? imagesIn(part)[0]?.header.flashSizeBytes : null;
-    const needed = Math.max(built ?? 0, ...(part.table?.partitions.map(endOf) ?? []));
-    if (needed > flashSizeBytes) {
-      const advice = ` Get the ${formatSize(flashSizeBytes)} build.`;
-      return tooSmall(`${part.entry.name} is built for ${formatSize(needed)}`, advice);
-    }
-  }
-  if (chosenSize === null || chosenSize <= flashSizeBytes) return null;
-  const flashSize = FLASH_SIZES.find((size) => flashSizeInBytes(size) === flashSizeBytes);
-  return {
-    ...tooSmall(`The flash size setting tells the firmware of ${formatSize(chosenSize)}`, ''),
-    fix: flashSize && setOptions(`Set the size to ${flashSize}`, { flashSize }),
+    text: `${subject} expects ${formatSize(neededBytes)} of flash, but this board has ${actual}. The firmware may refuse to start.${fix ? '' : ` Get the ${actual} build.`}`,
+    fix,
   };
+}
+
+function checkTableSize(parts: readonly Part[], layout: BoardLayout): Finding | null {
+  for (const { entry, table } of parts) {
+    const needed = Math.max(0, ...(table?.partitions.map(endOf) ?? []));
+    if (needed > layout.flashSizeBytes) return tooSmall(entry.name, needed, layout);
+  }
+  return null;
+}
+
+function checkHeaderSize(
+  parts: readonly Part[],
+  job: PlacedJob,
+  patched: Image | undefined,
+  layout: BoardLayout,
+): Finding | null {
+  const chosen = patched && flashSizeInBytes(job.options.flashSize);
+  const built = parts
+    .filter(({ entry }) => !entry.isBackup)
+    .map((part) => ({ by: part.entry.name, size: imagesIn(part)[0]?.header.flashSizeBytes ?? 0 }));
+  const claims = chosen ? [{ by: 'The flash size setting', size: chosen }] : built;
+  const claim = claims.find(({ size }) => size > layout.flashSizeBytes);
+  if (!claim) return null;
+
+  // An ESP8266 build has its addresses linked in, so a new header would not mend it.
+  const canMend = chosen || (patched && layout.chipFamily !== 'ESP8266');
+  const flashSize = FLASH_SIZES.find((size) => flashSizeInBytes(size) === layout.flashSizeBytes);
+  const fix = canMend && flashSize && setOptions(`Set the size to ${flashSize}`, { flashSize });
+  return tooSmall(claim.by, claim.size, layout, fix || undefined);
 }
 
 function checkMode({ options: { flashMode } }: PlacedJob, bootloader: Image): Finding | null {

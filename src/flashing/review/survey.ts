@@ -11,7 +11,7 @@ import type { FlashJob } from '@/flashing/job';
 import type { BoardProbe, BoardSurvey, DataAtRisk, FileSurvey, ResidentImage } from './types';
 
 /** A partition in use nearly always has data this early, which saves hashing the rest. */
-const FIRST_LOOK_BYTES = 16 * KIB;
+const FIRST_LOOK_BYTES = 8 * KIB;
 
 export async function surveyBoard(probe: BoardProbe, job: FlashJob): Promise<BoardSurvey> {
   const { chip, flashSizeBytes } = probe;
@@ -72,11 +72,9 @@ function agree(a: Partition, b: Partition): boolean {
   return (['type', 'subtype', 'offset', 'sizeBytes'] as const).every((key) => a[key] === b[key]);
 }
 
-async function hasData({ offset, sizeBytes }: ByteRange, probe: BoardProbe): Promise<boolean> {
-  const first = Math.min(sizeBytes, FIRST_LOOK_BYTES);
-  if (!(await probe.isBlank({ offset, sizeBytes: first }))) return true;
-  const rest = { offset: offset + first, sizeBytes: sizeBytes - first };
-  return rest.sizeBytes > 0 && !(await probe.isBlank(rest));
+async function hasData(range: ByteRange, probe: BoardProbe): Promise<boolean> {
+  const opening = { ...range, sizeBytes: Math.min(range.sizeBytes, FIRST_LOOK_BYTES) };
+  return !(await probe.isBlank(opening)) || !(await probe.isBlank(range));
 }
 
 /** An image's length takes a read for each segment, so only those under a typed address get it. */

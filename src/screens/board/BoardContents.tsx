@@ -4,6 +4,7 @@ import { formatSize } from '@/base/format';
 import { ActionCard } from '@/components/ActionCard';
 import { Button } from '@/components/Button';
 import { StateCard } from '@/components/StateCard';
+import { isSecured } from '@/esp/identify';
 
 import { verdictOn } from './boardAreas';
 import { BoardMap } from './BoardMap';
@@ -18,7 +19,7 @@ interface BoardContentsProps {
 export function BoardContents({ board, work }: BoardContentsProps): ReactElement {
   const [isAskingToErase, setIsAskingToErase] = useState(false);
   const { chip, layout } = board;
-  if (Object.values(chip.security).some(Boolean)) {
+  if (isSecured(chip)) {
     return (
       <StateCard
         tone="warn"

@@ -15,7 +15,7 @@ import { SavedBackupCard } from './SavedBackupCard';
 import { useBoardWork } from './useBoardWork';
 import { WorkProgress } from './WorkProgress';
 
-const TITLE = 'Flash contents';
+const TITLE = 'What is on it';
 
 const STOP_BACKUP = {
   title: 'Stop the backup?',

@@ -19,7 +19,7 @@ export function WorkProgress({
 }: Pick<BoardWork, 'task' | 'activity'>): ReactElement {
   const { title, text } = WORDS[activity];
   if (task.needsBootButton) return <BootPrompt />;
-  if (activity !== 'backingUp' || !task.progress) {
+  if (!task.progress?.totalBytes) {
     return <StateCard busy tone="neutral" title={title} text={text} />;
   }
   return (
@@ -29,7 +29,7 @@ export function WorkProgress({
         done={task.progress.bytesWritten}
         total={task.progress.totalBytes}
       />
-      <TransferRows progress={task.progress} />
+      {activity === 'backingUp' && <TransferRows progress={task.progress} />}
       <Typography variant="caption" tone="muted">
         {text}
       </Typography>

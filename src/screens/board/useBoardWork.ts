@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { blankLayout } from '@/firmware/boardLayout';
 import { eraseBoard, type ToolHooks } from '@/flashing/boardTools';
 import type { KnownBoard } from '@/flashing/knownBoards';
+import { NO_PROGRESS } from '@/flashing/progress';
 import { useBoardTask, type BoardTask } from '@/hooks/useBoardTask';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -56,6 +57,7 @@ export function useBoardWork(firstUsbId: string): BoardWork {
 
   const erase = async (board: TargetBoard, hooks: ToolHooks): Promise<void> => {
     setActivity('erasing');
+    hooks.onProgress?.(NO_PROGRESS);
     // If the erase fails halfway, the old map must not come back.
     follow({ ...board, layout: null });
     const { deviceId } = await eraseBoard(runtime.flashDeps, board.usbId, hooks);
