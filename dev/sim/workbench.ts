@@ -61,13 +61,14 @@ export class Workbench {
     this.unplug();
     this.device = device;
     this.store.setState({ preset, mac: device instanceof SimBoard ? device.identity.mac : null });
+    const { holdBoot, weakCable, writeProtect, stubHangs } = this.store.getState();
+    this.set({ holdBoot, weakCable, writeProtect, stubHangs });
     return this.replug();
   }
 
   /** Plugs the same board back in, with its flash as it was left. */
   replug(): string {
     if (!this.device) throw new Error('No board has been plugged in.');
-    this.set({});
     this.store.setState({ plugged: true });
     return this.usb.plug(this.device);
   }
@@ -79,13 +80,15 @@ export class Workbench {
 
   set(switches: Partial<Switches>): void {
     this.store.setState(switches);
-    const { denyPermission, holdBoot, weakCable, writeProtect, stubHangs } = this.store.getState();
-    this.usb.permissionAnswer = denyPermission ? 'denied' : 'granted';
+    const { denyPermission, holdBoot, weakCable, writeProtect, stubHangs } = switches;
+    if (denyPermission !== undefined)
+      this.usb.permissionAnswer = denyPermission ? 'denied' : 'granted';
     if (!(this.device instanceof SimBoard)) return;
-    this.device.holdBoot(holdBoot);
-    this.device.faults.maxBaud = weakCable ? WEAK_CABLE_BAUD : Infinity;
-    this.device.faults.writeProtected = writeProtect;
-    this.device.faults.stubHangs = stubHangs;
+    const { faults } = this.device;
+    if (holdBoot !== undefined) this.device.holdBoot(holdBoot);
+    if (weakCable !== undefined) faults.maxBaud = weakCable ? WEAK_CABLE_BAUD : Infinity;
+    faults.writeProtected = writeProtect ?? faults.writeProtected;
+    faults.stubHangs = stubHangs ?? faults.stubHangs;
   }
 
   /** Holds BOOT, taps RESET and lets go. */
