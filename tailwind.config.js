@@ -1,5 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
-
 const { COLUMN_WIDTH, colors, fontFamilies, radii, typeScale } = require('./src/theme');
 
 const px = (value) => `${value}px`;
@@ -15,6 +13,6 @@ module.exports = {
     fontFamily: fontFamilies,
     fontSize: mapValues(typeScale, (sizes) => sizes.map(px)),
     borderRadius: mapValues(radii, px),
-    extend: { borderWidth: { hairline: hairlineWidth() }, maxWidth: { column: px(COLUMN_WIDTH) } },
+    extend: { borderWidth: { hairline: px(1) }, maxWidth: { column: px(COLUMN_WIDTH) } },
   },
 };
