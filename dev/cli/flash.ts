@@ -60,8 +60,6 @@ function answer(session: FlashSession, yes: boolean): Refusal | undefined {
     session.cancel();
     return isBlocked ? 'BLOCKED' : 'NOT_CONFIRMED';
   }
-  const defaultFix = findings.find(({ fix }) => fix?.isDefault)?.fix;
-  if (defaultFix) session.applyFix(defaultFix);
-  else session.proceed();
+  session.proceedWithDefaults();
   return undefined;
 }

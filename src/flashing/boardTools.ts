@@ -9,28 +9,20 @@ import { type BoardLayout, readBoardLayout } from '@/firmware/boardLayout';
 import type { FlashDeps } from './deps';
 import { requireUsableFlash, requireWithinReach } from './guards';
 import { holdsByMd5 } from './holds';
-import { type Progress, ProgressMeter } from './progress';
+import { ProgressMeter } from './progress';
 import { copyFlashInto, flashReader } from './readFlash';
-import { meetBoard, withConnection } from './withConnection';
+import { runTool, type ToolHooks, type ToolResult } from './runTool';
 import { updateFlash } from './write/updateFlash';
 
-export interface ToolHooks {
-  signal: AbortSignal;
-  onBootPrompt?(needed: boolean): void;
-  onProgress?(progress: Progress): void;
-  /** Leave the stub out where the ROM can do the work. */
-  preferRom?: boolean;
-}
+export type { ToolHooks } from './runTool';
 
-export interface IdentifiedBoard {
+export interface IdentifiedBoard extends ToolResult {
   chip: ChipInfo;
   /** Null if the chip is locked or its flash cannot be read. */
   layout: BoardLayout | null;
-  /** A native-USB board may have come back under a new id. */
-  deviceId: string;
 }
 
-export interface Backup {
+export interface Backup extends ToolResult {
   chip: ChipInfo;
   offset: number;
   bytes: Uint8Array;
@@ -45,7 +37,6 @@ export function identifyBoard(
   return runTool(deps, deviceId, 'Identifying a board', hooks, async (connection, chip) => ({
     chip,
     layout: await readLayout(deps, connection, chip),
-    deviceId: connection.link.lease.device.id,
   }));
 }
 
@@ -80,7 +71,11 @@ export function backUpFlash(
   });
 }
 
-export function eraseBoard(deps: FlashDeps, deviceId: string, hooks: ToolHooks): Promise<void> {
+export function eraseBoard(
+  deps: FlashDeps,
+  deviceId: string,
+  hooks: ToolHooks,
+): Promise<ToolResult> {
   return runTool(deps, deviceId, 'Erasing a board', hooks, async (connection, chip) => {
     const everything = blankRegion(rangeBetween(0, requireUsableFlash(chip)));
     const meter = new ProgressMeter(deps.clock, everything.sizeBytes, hooks.onProgress);
@@ -96,21 +91,8 @@ export function eraseBoard(deps: FlashDeps, deviceId: string, hooks: ToolHooks):
       },
       { mayReattach: false },
     );
+    return {};
   });
-}
-
-function runTool<T>(
-  deps: FlashDeps,
-  deviceId: string,
-  activity: string,
-  hooks: ToolHooks,
-  tool: (connection: Connection, chip: ChipInfo) => Promise<T>,
-): Promise<T> {
-  return withConnection(
-    deps,
-    { ...hooks, deviceId, activity, afterwards: 'restore' },
-    async (connection) => tool(connection, await meetBoard(deps, connection)),
-  );
 }
 
 async function readLayout(

@@ -16,13 +16,17 @@ import type { FlashJob, PlacedJob } from './job';
 import { BlankRanges, probeOf } from './probe';
 import { ProgressMeter } from './progress';
 import { recordOf } from './record';
-import { type Fix, placeJob, reviewJob, surveyBoard } from './review';
+import { type Finding, type Fix, placeJob, reviewJob, surveyBoard } from './review';
 import { type SessionSnapshot, type Stage, STAGES } from './sessionState';
 import { meetBoard, withConnection } from './withConnection';
 import { targetOf } from './write/target';
 import { updateFlash } from './write/updateFlash';
 
-export type Answer = Fix | 'proceed';
+export interface Answer {
+  fixes: readonly Fix[];
+  /** Whatever the fixes leave to confirm is confirmed. */
+  confirmsRest: boolean;
+}
 
 export interface RunRequest {
   deviceId: string;
@@ -105,17 +109,18 @@ export class FlashRun {
     );
 
     let placedJob = placeJob(job, survey);
+    let accepted: Finding['severity'][] = ['note'];
     for (;;) {
       this.store.setState({ placedJob });
       requireSoundLayout(placedJob, flashSizeBytes);
       const findings = reviewJob(placedJob, survey);
       this.store.setState({ findings });
-      if (findings.every(({ severity }) => severity === 'note')) return placedJob;
+      if (findings.every(({ severity }) => accepted.includes(severity))) return placedJob;
 
       const asked = ask();
       const answer = await connection.run(() => connection.link.waitFor(asked));
-      if (answer === 'proceed') return placedJob;
-      placedJob = answer.apply(placedJob);
+      placedJob = answer.fixes.reduce((fixed, fix) => fix.apply(fixed), placedJob);
+      accepted = answer.confirmsRest ? ['note', 'confirm'] : ['note'];
     }
   }
 

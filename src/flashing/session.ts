@@ -52,13 +52,20 @@ export class FlashSession {
 
   /** Changes the job and reviews it again. It goes on by itself if nothing is left to ask. */
   applyFix(fix: Fix): void {
-    this.answer(fix);
+    this.answer({ fixes: [fix], confirmsRest: false });
   }
 
-  /** Accepts the findings as they stand. Nothing passes a block. */
+  /** Accepts the findings as they stand. */
   proceed(): void {
-    const isBlocked = this.store.getState().findings.some(({ severity }) => severity === 'block');
-    if (!isBlocked) this.answer('proceed');
+    this.answer({ fixes: [], confirmsRest: true });
+  }
+
+  /** Takes each question's default choice, such as keeping the board's data, and accepts the rest. */
+  proceedWithDefaults(): void {
+    const fixes = this.store
+      .getState()
+      .findings.flatMap(({ fix }) => (fix?.isDefault ? [fix] : []));
+    this.answer({ fixes, confirmsRest: true });
   }
 
   cancel(): void {
@@ -83,7 +90,8 @@ export class FlashSession {
 
   private answer(answer: Answer): void {
     const deliver = this.deliverAnswer;
-    if (!deliver) return;
+    const isBlocked = this.store.getState().findings.some(({ severity }) => severity === 'block');
+    if (!deliver || (isBlocked && answer.confirmsRest)) return;
     this.deliverAnswer = null;
     this.store.setState({ awaitingAnswer: false });
     deliver(answer);
