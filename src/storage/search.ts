@@ -1,11 +1,11 @@
-/** Shorter words, such as `c3` or `40`, occur in most hex codes by chance. */
-const MIN_CODE_LENGTH = 5;
+/** Shorter words, such as `c3` or `40`, occur in most codes by chance. */
+const PART_OF_A_CODE = /^[0-9a-f:-]{5,}$/;
 
 type Texts = readonly (string | undefined)[];
 
 interface SearchFields<T> {
   words(item: T): Texts;
-  /** MD5s and MACs. */
+  /** MD5s, MACs and dates. */
   codes(item: T): Texts;
 }
 
@@ -15,13 +15,16 @@ export function createSearch<T extends object>(
 ): (items: readonly T[], query: string) => readonly T[] {
   const wordsOf = cachedText(fields.words);
   const codesOf = cachedText(fields.codes);
-  const holds = (item: T, word: string): boolean =>
-    wordsOf(item).includes(word) ||
-    (word.length >= MIN_CODE_LENGTH && codesOf(item).includes(word));
+  const narrow = (items: readonly T[], word: string): readonly T[] => {
+    const maybeCode = PART_OF_A_CODE.test(word);
+    return items.filter(
+      (item) => wordsOf(item).includes(word) || (maybeCode && codesOf(item).includes(word)),
+    );
+  };
 
   return (items, query) => {
     const words: string[] = query.toLowerCase().match(/\S+/g) ?? [];
-    return words.reduce((found, word) => found.filter((item) => holds(item, word)), items);
+    return words.reduce(narrow, items);
   };
 }
 

@@ -7,12 +7,12 @@ const search = createSearch<FlashRecord>({
     record.deviceName,
     record.chipFamily,
     record.errorCode,
-    formatDateTime(record.startedAt),
     record.entries.map((entry) => entry.firmwareName).join(' '),
   ],
-  // A MAC is printed on labels without its colons.
-  codes: ({ mac, entries }) => [
+  codes: ({ startedAt, mac, entries }) => [
+    formatDateTime(startedAt),
     mac,
+    // Labels print a MAC without its colons.
     mac?.replaceAll(':', ''),
     entries.map(({ md5 }) => md5).join(' '),
   ],

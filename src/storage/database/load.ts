@@ -67,8 +67,9 @@ export async function loadCollection<T extends Identified>(
 
   async function readPage(ref: PageRef): Promise<T[]> {
     try {
-      const text = await files.readText(ref.path);
-      if ((await md5(new TextEncoder().encode(text))) === ref.md5) {
+      // Reading twice costs less than converting in either direction.
+      const [text, bytes] = await Promise.all([files.readText(ref.path), files.read(ref.path)]);
+      if ((await md5(bytes)) === ref.md5) {
         const records = openIntactEnvelope<T>(text);
         pages.push({ ref, records });
         return records;
