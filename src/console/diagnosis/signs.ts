@@ -25,6 +25,11 @@ export const SIGNS: readonly Sign[] = [
     fault: 'downloadMode',
     weight: 'proof',
   },
+  {
+    pattern: /^rst:.*,boot:0x\w+ \((?:DOWNLOAD|UART\d?_BOOT|USB_BOOT)/,
+    fault: 'downloadMode',
+    weight: 'proof',
+  },
   { pattern: /rst cause:\d, boot mode:\(1,/, fault: 'downloadMode', weight: 'proof' },
   { pattern: /^invalid header: 0xf{8}/, fault: 'noBootloader', weight: 'proof', times: 2 },
   {
@@ -46,7 +51,11 @@ export const SIGNS: readonly Sign[] = [
     weight: 'failure',
   },
   { pattern: idfError(BOOTLOADER, 'mismatch chip ID'), fault: 'wrongChip', weight: 'clue' },
-  { pattern: idfError(BOOTLOADER, 'requires chip rev'), fault: 'wrongRevision', weight: 'clue' },
+  {
+    pattern: idfError(BOOTLOADER, 'requires chip rev|chip revision check failed'),
+    fault: 'wrongRevision',
+    weight: 'clue',
+  },
   {
     pattern: idfError(BOOTLOADER, "doesn't fit in partition length"),
     fault: 'appTooBig',

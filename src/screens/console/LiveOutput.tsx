@@ -16,6 +16,7 @@ import type { LineSelection } from './useLineSelection';
 
 /** Scrolling further than this from the newest line pauses the view. */
 const FOLLOW_DISTANCE = 12;
+const BLOCK_LINES = 16;
 const [FONT_SIZE, ROW_HEIGHT] = typeScale.caption;
 const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
 /** In an inverted list, this puts a short log at the top. */
@@ -30,8 +31,8 @@ interface LiveOutputProps {
 }
 
 /**
- * The list is inverted, so that following the log takes no scrolling. The newest screenful is its
- * header, which costs no list bookkeeping; older lines become items only once the view is paused.
+ * The list is inverted, so that following the log takes no scrolling. While following, its one item
+ * is the newest screenful; the older lines join it once the view is paused.
  */
 export function LiveOutput({
   log,
@@ -87,15 +88,14 @@ export function LiveOutput({
         role="list"
         aria-label="Output"
         tabIndex={0}
-        data={paused ? lines.slice(tailLength) : null}
-        keyExtractor={(line) => String(line.id)}
-        renderItem={({ item }) => row(item)}
-        ListHeaderComponent={<View>{lines.slice(0, tailLength).reverse().map(row)}</View>}
+        data={toBlocks(lines, tailLength, paused ? lines.length : tailLength)}
+        renderItem={({ item }) => <>{item.map(row)}</>}
         contentContainerStyle={FILL_FROM_TOP}
         onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
         windowSize={7}
-        maxToRenderPerBatch={20}
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
       />
       {paused && <JumpPill newLines={linesSincePause} onPress={() => log.follow()} />}
     </LogPane>
@@ -146,4 +146,13 @@ function linesToFill(lines: readonly Line[], { width, height, fontScale }: Scale
     count++;
   }
   return count;
+}
+
+/** Cuts the first `count` of the lines into list items, each in reading order. */
+function toBlocks(newestFirst: readonly Line[], firstLength: number, count: number): Line[][] {
+  const blocks = [newestFirst.slice(0, firstLength).reverse()];
+  for (let start = firstLength; start < count; start += BLOCK_LINES) {
+    blocks.push(newestFirst.slice(start, start + BLOCK_LINES).reverse());
+  }
+  return blocks;
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { textStyles } from '@/components/Typography';
@@ -7,7 +7,7 @@ import { SOURCE_MARKS } from '@/console/logText';
 import { colors, fontFamilies, toneColors } from '@/theme';
 
 import { ansiLook } from './ansiLook';
-import { splitLigatures, stretchesOf } from './linePieces';
+import { stretchesOf } from './stretches';
 
 interface LogRowProps {
   line: Line;
@@ -38,25 +38,15 @@ export const LogRow = memo(function LogRow({
       {showTime && line.time !== '' ? <Text style={styles.time}>{`${line.time} `}</Text> : null}
       {SOURCE_MARKS[line.source] || null}
       {uniform
-        ? withoutLigatures(stretches[0].text)
+        ? stretches[0].text
         : stretches.map(({ text, style }, index) => (
             <Text key={index} style={ansiLook(style)}>
-              {withoutLigatures(text)}
+              {text}
             </Text>
           ))}
     </Text>
   );
 });
-
-/**
- * React Native's renderer drops `fontVariant: no-contextual` before it reaches Android. But Android
- * shapes each nested text apart from its neighbours, so no ligature forms across one.
- */
-function withoutLigatures(text: string): ReactNode {
-  return splitLigatures(text).map((piece, index) =>
-    index % 2 === 0 ? piece : <Text key={index}>{piece}</Text>,
-  );
-}
 
 function inkOf({ source, level }: Line): TextStyle | null {
   if (source !== 'board') return styles[source];

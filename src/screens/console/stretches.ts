@@ -3,10 +3,6 @@ import type { Line } from '@/console/line';
 
 const TAB_STOP = 8;
 
-/** The first of two characters that JetBrains Mono may draw as one sign. */
-const LIGATURE_START =
-  /[-=<>!?:;.|/\\*+&#~^$_@](?=[-=<>!?:;.|/\\*+&#~^$_@])|[[\]{](?=[#|<])|[#|>](?=[[\]{}(])/g;
-
 export interface Stretch {
   text: string;
   style: AnsiStyle;
@@ -24,9 +20,4 @@ export function stretchesOf({ text, runs }: Line): Stretch[] {
       return ' '.repeat(width);
     }),
   }));
-}
-
-/** `a->b` gives `a-` and `>b`. */
-export function splitLigatures(text: string): string[] {
-  return text.replace(LIGATURE_START, '$&\n').split('\n');
 }
