@@ -5,6 +5,7 @@ import { isNativeUsb } from '@/usb/bridges';
 import { changeBaud, type Peer } from './baud';
 import { type BootPrompt, enterDownloadMode, REATTACH_MS } from './downloadMode';
 import { restartBoard, restoreRomBaud } from './farewell';
+import { hasCode } from './faults';
 import { type ChipInfo, type Identity, identify, isSecured } from './identify';
 import { type Link, ROM_BAUD } from './link';
 import type { Loader } from './loader';
@@ -124,22 +125,34 @@ export class Connection {
 
   /** Finds the loader where a fault left it. That spares a reset, which not every board can do. */
   private async resume(): Promise<Responder | null> {
-    const { link, identity, recovery } = this;
+    const { link, identity } = this;
     if (!identity) return null;
 
     for (const baud of new Set([link.baud, ...this.baudsUsed])) {
       await link.setBaud(baud);
       const responder = await sync(link);
-      if (!responder) continue;
-
-      const baudIsFixed = identity.chip.stubChangesBaudOnce && baud !== ROM_BAUD;
-      if (baudIsFixed && (responder === 'rom' || baud !== recovery.baud)) return null;
-      if (responder === 'stub' && !this.wantsStub(identity)) return null;
-      this.baudsUsed.add(recovery.baud);
-      await changeBaud(link, { ...identity, responder }, Math.min(baud, recovery.baud));
-      return responder;
+      if (responder) return (await this.carryOnWith({ ...identity, responder })) ? responder : null;
     }
     return null;
+  }
+
+  /** False if only a reset can get the chip out of the state that it is in. */
+  private async carryOnWith(peer: Peer): Promise<boolean> {
+    const { link } = this;
+    const { baud } = this.recovery;
+    if (peer.responder === 'stub' && !this.wantsStub(peer)) return false;
+    if (link.baud === ROM_BAUD) return true;
+    if (peer.chip.stubChangesBaudOnce) return peer.responder === 'stub' && link.baud === baud;
+
+    this.baudsUsed.add(baud);
+    try {
+      await changeBaud(link, peer, baud);
+      return true;
+    } catch (thrown) {
+      // The order to slow down has to cross the very link that is failing.
+      if (hasCode(thrown, 'LINK_UNSTABLE')) return false;
+      throw thrown;
+    }
   }
 
   private async reset(): Promise<Responder> {

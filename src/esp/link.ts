@@ -27,6 +27,7 @@ export class Link {
   private unread: Uint8Array[] = [];
   private writeFailure: BootpinError | null = null;
   private heedsCancel = true;
+  private givenUpOn = false;
   private wake = (): void => {};
 
   constructor(
@@ -66,9 +67,10 @@ export class Link {
     this.baud = baud;
   }
 
-  /** Waits for a native-USB board that dropped off the bus to come back. */
+  /** Waits for a native-USB board that dropped off the bus to come back, unless that failed before. */
   async reattach(timeoutMs: number): Promise<void> {
-    if (!this.lease.attached && (await this.lease.reattach(timeoutMs, this.signal))) {
+    if (!this.lease.attached && !this.givenUpOn) {
+      this.givenUpOn = !(await this.lease.reattach(timeoutMs, this.signal));
       this.baud = ROM_BAUD;
       this.writeFailure = null;
     }

@@ -159,9 +159,9 @@ export class FlashRun {
   private async touchFlash({ link }: Connection): Promise<void> {
     if (this.store.getState().flashTouched) return;
     this.blankRanges.forget();
-    await this.saveRecord(new BootpinError('INTERRUPTED'));
+    const { record } = await this.saveRecord(new BootpinError('INTERRUPTED'));
     link.throwIfInterrupted();
-    this.store.setState({ flashTouched: true });
+    this.store.setState({ flashTouched: true, record });
   }
 
   /** Healing a fault goes through earlier stages again, but the session only moves forward. */

@@ -21,6 +21,8 @@ export function recordOf(
   { chip, placedJob, bytesSkipped }: SessionSnapshot,
 ): FlashRecord {
   const { entries, eraseAll, options } = placedJob ?? job;
+  const wasAutomatic = ({ bytes }: JobEntry): boolean =>
+    job.entries.some((asked) => asked.bytes === bytes && asked.offset === 'auto');
   return {
     ...facts,
     deviceId: usb ? deviceRecordId(usb, chip) : 'unknown',
@@ -40,6 +42,7 @@ export function recordOf(
       sizeBytes: entry.bytes.length,
       md5: entry.md5,
       firmwareId: entry.firmwareId,
+      ...(wasAutomatic(entry) && { isAutomatic: true }),
     })),
   };
 }

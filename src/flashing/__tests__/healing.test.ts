@@ -1,0 +1,111 @@
+import { erasedBytes, KIB } from '@/base/bytes';
+import { codeLike } from '@dev/images';
+import { OP } from '@dev/sim';
+
+import { appFor, plugIn } from './rig';
+
+const app = appFor('ESP32', 300_000);
+
+describe.each([
+  ['stub', false],
+  ['ROM', true],
+])('through the %s', (_loader, noStub) => {
+  const glitch = (direction, kind, length) => (board) =>
+    board.faults.glitch({ direction, kind, afterBytes: 40, length });
+
+  it.each([
+    ['a byte lost on the way out', glitch('toBoard', 'lose', 1)],
+    ['a byte doubled on the way back', glitch('toHost', 'double', 1)],
+    ['damage that passes the checksum', glitch('toBoard', 'corrupt', 2)],
+    ['a reply that comes too late', (board) => board.faults.delayNextReply(12_000)],
+    ['a brownout', (board) => board.brownOut()],
+  ])('%s heals by itself, at full speed', async (_fault, strike) => {
+    const rig = await plugIn();
+    rig.board.faults.after(70_000, 'bytesWritten', () => strike(rig.board));
+    const record = await rig.flash([app], { noStub });
+
+    expect(record).toMatchObject({ result: 'success', baud: 921_600, bytesSkipped: 0 });
+    rig.expectFlashToHold([app]);
+    const progress = rig.snapshots.map(({ bytesWritten }) => bytesWritten);
+    expect(progress).toEqual([...progress].sort((a, b) => a - b));
+    expect(progress.at(-1)).toBe(app.bytes.length);
+  });
+
+  it('write-protected flash is VERIFY_MISMATCH', async () => {
+    const rig = await plugIn();
+    rig.board.faults.writeProtected = true;
+    expect(await rig.flash([app], { noStub })).toMatchObject({ errorCode: 'VERIFY_MISMATCH' });
+    rig.expectReleased();
+  });
+
+  it('an erase that grows on the wire is noticed, and what it wiped is written again', async () => {
+    const old = codeLike(64 * KIB);
+    const file = { offset: 0x300000, bytes: old.slice() };
+    file.bytes.set(erasedBytes(4 * KIB), 8 * KIB);
+    const rig = await plugIn({ contents: [{ ...file, bytes: old }] });
+    const write = rig.usb.write.bind(rig.usb);
+    rig.usb.write = (frame) => {
+      if (frame[2] !== (noStub ? OP.FLASH_BEGIN : OP.ERASE_REGION)) return write(frame);
+      rig.usb.write = write;
+      const sizeByte = noStub ? 10 : 14;
+      return write(frame.map((byte, index) => (index === sizeByte ? byte | 0x20 : byte)));
+    };
+
+    expect(await rig.flash([file], { noStub })).toMatchObject({ result: 'success' });
+    expect(rig.board.flash.totals.programmed).toBe(8 * KIB);
+    rig.expectFlashToHold([file]);
+  });
+});
+
+describe('a rate that the link cannot hold', () => {
+  it.each(['ESP32', 'ESP8266'])(
+    'is stepped down from, and remembered for an %s',
+    async (family) => {
+      const rig = await plugIn({ family });
+      rig.board.faults.maxBaud = 230_400;
+      expect(await rig.flash([appFor(family)])).toMatchObject({ result: 'success', baud: 230_400 });
+
+      rig.board.faults.clear();
+      expect(await rig.flash([appFor(family)])).toMatchObject({ result: 'success', baud: 230_400 });
+    },
+  );
+
+  it('is forgotten once a higher one is chosen and holds', async () => {
+    const rig = await plugIn();
+    rig.board.faults.maxBaud = 460_800;
+    await rig.flash([app]);
+    rig.board.faults.clear();
+    await rig.flash([app], { baud: 921_600 });
+    expect(await rig.flash([app])).toMatchObject({ baud: 921_600 });
+  });
+
+  it('is not confused with a low rate that was chosen', async () => {
+    const rig = await plugIn();
+    await rig.flash([app], { baud: 115_200 });
+    expect(await rig.flash([app])).toMatchObject({ baud: 921_600 });
+  });
+
+  it('ends as LINK_UNSTABLE when no rate holds', async () => {
+    const rig = await plugIn();
+    rig.board.faults.after(1, 'bytesWritten', () => (rig.board.faults.maxBaud = 9600));
+    expect(await rig.flash([app])).toMatchObject({ errorCode: 'LINK_UNSTABLE', baud: 115_200 });
+    rig.expectReleased();
+  });
+});
+
+it('falls back to the ROM when the stub never starts, with no loss of speed', async () => {
+  const rig = await plugIn();
+  rig.board.faults.stubHangs = true;
+  expect(await rig.flash([app])).toMatchObject({ result: 'success', baud: 921_600 });
+  expect(rig.commands).not.toContain('DEFL_END');
+  rig.expectFlashToHold([app]);
+});
+
+it('heals a USB write that fails once', async () => {
+  const rig = await plugIn();
+  rig.board.faults.after(70_000, 'bytesWritten', () =>
+    jest.spyOn(rig.usb, 'write').mockRejectedValueOnce(new Error('timed out')),
+  );
+  expect(await rig.flash([app])).toMatchObject({ result: 'success' });
+  rig.expectFlashToHold([app]);
+});
