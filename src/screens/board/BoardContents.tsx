@@ -5,6 +5,7 @@ import { ActionCard } from '@/components/ActionCard';
 import { Button } from '@/components/Button';
 import { StateCard } from '@/components/StateCard';
 import { isSecured } from '@/esp/identify';
+import { openTab, useNav } from '@/hooks/useNav';
 
 import { verdictOn } from './boardAreas';
 import { BoardMap } from './BoardMap';
@@ -17,6 +18,7 @@ interface BoardContentsProps {
 }
 
 export function BoardContents({ board, work }: BoardContentsProps): ReactElement {
+  const nav = useNav();
   const [isAskingToErase, setIsAskingToErase] = useState(false);
   const { chip, layout } = board;
   if (isSecured(chip)) {
@@ -29,10 +31,24 @@ export function BoardContents({ board, work }: BoardContentsProps): ReactElement
       />
     );
   }
+  if (work.outcome.isErased && layout && !layout.hasBootloader) {
+    return (
+      <>
+        <StateCard tone="good" title="Board erased" text="All of its flash reads back as blank." />
+        <ActionCard
+          emphasis="primary"
+          icon="flash-outline"
+          label="Flash firmware"
+          detail="A merged image or a backup"
+          onPress={() => openTab(nav, 'Flash')}
+        />
+      </>
+    );
+  }
   return (
     <>
       {layout ? (
-        !work.outcome.isErased && <StateCard {...verdictOn(layout)} />
+        <StateCard {...verdictOn(layout)} />
       ) : (
         <Button icon="refresh" label="Read the board" onPress={() => work.read(board.usbId)} />
       )}

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { RecoveryCard } from '@/components/RecoveryCard';
 import { Screen } from '@/components/Screen';
-import { StateCard } from '@/components/StateCard';
 import { useBoard, useTargetBoard } from '@/hooks/useBoard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { RouteProps } from '@/navigation/routes';
@@ -64,16 +63,11 @@ export function BoardScreen({ route }: RouteProps<'Board'>): ReactElement {
       actions={read && <IconButton icon="refresh" label="Read again" onPress={read} />}
     >
       {task.error && <RecoveryCard error={task.error} />}
-      {outcome.isErased && (
-        <StateCard
-          tone="good"
-          title="Board erased"
-          text="Flash a factory (merged) image or a backup to make it start again."
-        />
-      )}
       {outcome.backupId ? <SavedBackupCard id={outcome.backupId} /> : null}
       {device && known ? (
         <BoardContents board={{ ...known, usbId: device.id }} work={work} />
+      ) : task.error ? (
+        read && <Button emphasis="primary" icon="refresh" label="Read the board" onPress={read} />
       ) : read ? (
         <EmptyState
           title="Not read yet"

@@ -11,7 +11,7 @@ export interface BoardArea extends MapRegion {
 }
 
 export interface BoardVerdict {
-  tone: 'good' | 'warn' | 'neutral';
+  tone: 'warn' | 'neutral';
   title: string;
   text: string;
 }
@@ -78,5 +78,5 @@ export function verdictOn(layout: BoardLayout): BoardVerdict {
     return { tone: 'warn', title: 'No app', text };
   }
   const text = `${appTitle(app) || 'An unnamed app'} starts when the board is switched on.`;
-  return { tone: 'good', title: `Boots from “${app.slot.label}”`, text };
+  return { tone: 'neutral', title: `Boots from “${app.slot.label}”`, text };
 }
