@@ -4,6 +4,7 @@ import { encodeFrame } from './slip';
 
 const OPCODES = {
   FLASH_BEGIN: 0x02,
+  FLASH_DATA: 0x03,
   MEM_BEGIN: 0x05,
   MEM_END: 0x06,
   MEM_DATA: 0x07,
@@ -65,7 +66,7 @@ export function request(command: Command, ...words: number[]): Request {
 
 /** One block of a transfer: the only kind of frame that carries a checksum. */
 export function dataRequest(
-  command: 'MEM_DATA' | 'DEFLATE_DATA',
+  command: 'MEM_DATA' | 'FLASH_DATA' | 'DEFLATE_DATA',
   sequence: number,
   payload: Uint8Array,
 ): Request {

@@ -18,6 +18,9 @@ const DIGEST_LENGTH = 32;
  */
 const STREAM_SIZE = 256 * KIB;
 
+const PLAIN = { begin: 'FLASH_BEGIN', data: 'FLASH_DATA' } as const;
+const DEFLATED = { begin: 'DEFLATE_BEGIN', data: 'DEFLATE_DATA' } as const;
+
 /** Flashing through the loader in the chip's ROM: slower than the stub, but always there. */
 export class RomLoader implements Loader {
   constructor(
@@ -51,7 +54,7 @@ export class RomLoader implements Loader {
   async write(region: Region, onProgress: (takenBytes: number) => void): Promise<void> {
     let sending = Promise.resolve();
     for (const part of splitRegion(region, STREAM_SIZE)) {
-      const [stream] = await Promise.all([this.compress(part), sending]);
+      const [stream] = await Promise.all([this.streamOf(part), sending]);
       sending = this.send(part, stream, (share) =>
         onProgress(part.offset - region.offset + Math.floor(share * part.sizeBytes)),
       );
@@ -59,7 +62,8 @@ export class RomLoader implements Loader {
     await sending;
   }
 
-  private async compress(part: Region): Promise<Uint8Array> {
+  private async streamOf(part: Region): Promise<Uint8Array> {
+    if (!this.chip.romInflatesExactly) return contentsOf(part);
     const compressor = new Compressor(part, 16 * KIB, this.link.clock);
     const chunks: Uint8Array[] = [];
     for (let chunk = await compressor.next(); chunk; chunk = await compressor.next()) {
@@ -75,12 +79,14 @@ export class RomLoader implements Loader {
     onShare: (share: number) => void,
   ): Promise<void> {
     const frameCount = Math.ceil(stream.length / FRAME_SIZE);
-    await this.begin('DEFLATE_BEGIN', range, frameCount);
+    const commands = this.chip.romInflatesExactly ? DEFLATED : PLAIN;
+    // One frame of filler can stand for all that compression saved.
+    const timeoutMs = writeTimeoutMs(range.sizeBytes - stream.length);
+
+    await this.begin(commands.begin, range, frameCount);
     for (let sequence = 0; sequence < frameCount; sequence++) {
       const payload = stream.subarray(sequence * FRAME_SIZE, (sequence + 1) * FRAME_SIZE);
-      // One frame of filler can stand for the whole range.
-      const timeoutMs = writeTimeoutMs(range.sizeBytes);
-      await this.link.command(dataRequest('DEFLATE_DATA', sequence, payload), timeoutMs);
+      await this.link.command(dataRequest(commands.data, sequence, payload), timeoutMs);
       onShare((sequence + 1) / frameCount);
     }
   }

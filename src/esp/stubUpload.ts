@@ -10,8 +10,8 @@ const RAM_BLOCK_SIZE = 0x1800;
 const USB_OTG_RAM_BLOCK_SIZE = 0x800;
 const GREETING = 'OHAI';
 
-/** How far a ROM's idea of its clock may be off before it cannot be trusted to find its way back. */
-const MAX_CLOCK_ERROR = 0.02;
+/** The stub may take over the skewed rate that the ROM was asked for. A UART bears about this much. */
+const MAX_BAUD_SKEW = 0.035;
 
 /**
  * Has the ROM load and start Espressif's stub.
@@ -23,7 +23,7 @@ export async function startStub(link: Link, rom: Peer, uploadBaud: number): Prom
   const { chip, info, romBaudFactor } = rom;
   const stub = await chip.stub(info.revision ?? 0);
 
-  const canHurry = !chip.romCannotFlash && Math.abs(romBaudFactor - 1) <= MAX_CLOCK_ERROR;
+  const canHurry = !chip.romCannotFlash && Math.abs(romBaudFactor - 1) <= MAX_BAUD_SKEW;
   if (canHurry) await changeBaud(link, rom, Math.max(uploadBaud, ROM_BAUD));
   await writeRam(link, stub.text_start, toByteArray(stub.text));
   await changeBaud(link, rom, ROM_BAUD);

@@ -33,6 +33,11 @@ export interface Chip {
 
   /** The ROM can neither hash nor inflate, and erases more than it is told to. */
   romCannotFlash?: boolean;
+  /**
+   * Set only once the real ROM has been seen to write no more than it was sent. The ESP32's writes
+   * its whole 32 KiB buffer, over whatever follows the file.
+   */
+  romInflatesExactly?: boolean;
   /** The ROM's BEGIN commands end before the word that asks for encryption. */
   romHasShortBegin?: boolean;
   /** What to multiply a baud by, where the ROM is wrong about its own clock. */

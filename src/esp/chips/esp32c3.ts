@@ -25,6 +25,8 @@ export const esp32c3: Chip = {
 
   stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c3.json'),
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x60002000),
   watchdogs: rtcWatchdogs(0x60008090),
 };

@@ -29,6 +29,7 @@ export const esp32c5: Chip = {
   stubFails: ({ revision, usbJtag, largeFlash }) => usbJtag || (largeFlash && revision > 102),
   stubReachesLargeFlash: true,
 
+  romInflatesExactly: true,
   romBaudFactor: async (read, crystalMHz) => (await read(MHZ_ASSUMED_BY_ROM)) / crystalMHz,
 
   spi: spiAt(0x60003000),

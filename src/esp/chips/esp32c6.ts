@@ -17,6 +17,8 @@ export const esp32c6: Chip = {
 
   stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c6.json'),
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x60003000),
   // A watchdog reset can freeze its USB port.
   watchdogs: lowPowerWatchdogs(0x600b1c00, { canRestart: false }),

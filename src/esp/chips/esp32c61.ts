@@ -18,6 +18,8 @@ export const esp32c61: Chip = {
   stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c61.json'),
   stubFails: ({ usbJtag, largeFlash }) => usbJtag || largeFlash,
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x60003000),
   watchdogs: lowPowerWatchdogs(0x600b1c00),
 };

@@ -18,6 +18,8 @@ export const esp32h2: Chip = {
   stub: () => import('esptool-js/lib/targets/stub_flasher/esp32h2.json'),
   stubFails: ({ usbJtag }) => usbJtag,
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x60003000),
   watchdogs: lowPowerWatchdogs(0x600b1c00, { lockOffset: 0x1c, canRestart: false }),
 };

@@ -59,6 +59,8 @@ export const esp32p4: Chip = {
   stubFails: ({ revision, largeFlash }) => largeFlash && revision > 302,
   stubReachesLargeFlash: true,
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x5008d000),
   powerFlash,
   watchdogs: lowPowerWatchdogs(0x50116000),

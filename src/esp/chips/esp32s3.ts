@@ -38,6 +38,8 @@ export const esp32s3: Chip = {
   stub: () => import('esptool-js/lib/targets/stub_flasher/esp32s3.json'),
   stubReachesLargeFlash: true,
 
+  romInflatesExactly: true,
+
   spi: spiAt(0x60002000),
   watchdogs: rtcWatchdogs(0x60008098),
   forcedDownload: bits(0x6000812c, 0),

@@ -52,6 +52,17 @@ it.each([
   expect(rig.commands).not.toContain('MEM_BEGIN');
 });
 
+it.each(['ESP32', 'ESP32-S2', 'ESP32-C2'])(
+  'never has the ROM of an %s inflate, since it may write past the end',
+  async (family) => {
+    const rig = await plugIn({ family });
+    expect(await rig.flash([appFor(family)], { noStub: true })).toMatchObject({
+      result: 'success',
+    });
+    expect(rig.commands).not.toContain('DEFL_DATA');
+  },
+);
+
 describe('above 16 MiB', () => {
   const file = { offset: 17 * MIB, bytes: codeLike(5000) };
 
