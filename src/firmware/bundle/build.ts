@@ -30,6 +30,10 @@ export function isComplete(build: Build): boolean {
   return !build.problem && build.parts.every(memberOf);
 }
 
+export function completeFirst(builds: readonly Build[]): Build[] {
+  return [...builds.filter(isComplete), ...builds.filter((build) => !isComplete(build))];
+}
+
 /** Why a part has no file yet. */
 export function describeGap({ name, candidates, isContested }: Part): string {
   if (isContested) return `Two different files called ${name} are needed, and only one is here.`;
@@ -61,5 +65,6 @@ export function rankBuilds(builds: readonly Build[], target: Target): Build[] {
     if (build.chipFamily !== target.chipFamily) return 3;
     return build.link && build.link !== target.link ? 1 : 0;
   };
-  return [0, 1, 2, 3, 4].flatMap((place) => builds.filter((build) => rank(build) === place));
+  const sorted = completeFirst(builds);
+  return [0, 1, 2, 3, 4].flatMap((place) => sorted.filter((build) => rank(build) === place));
 }

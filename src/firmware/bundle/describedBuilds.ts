@@ -1,11 +1,11 @@
 import { endOf, MIB } from '@/base/bytes';
-import { baseName, folderOf, pathKey, stemOf } from '@/firmware/command/paths';
+import { baseName, folderOf, nameKey, pathKey, stemOf } from '@/firmware/command/paths';
 import { MAX_PARTS } from '@/firmware/command/recipe';
 import { DEFAULT_TABLE_OFFSET } from '@/firmware/partitions';
 
-import { byOffset, isComplete, memberOf, type Build, type Part } from './build';
+import { byOffset, completeFirst, memberOf, type Build, type Part } from './build';
 import { partFinder } from './findParts';
-import type { LayoutText } from './layoutTexts';
+import { isLayoutFile, type LayoutText } from './layoutTexts';
 import { MAX_BUILDS, refuse } from './limits';
 import { groupBy } from './lists';
 import type { Member } from './member';
@@ -17,7 +17,7 @@ export function describedBuilds(
   members: readonly Member[],
   title: string,
 ): Build[] {
-  const layoutFiles = texts.filter(({ isProse, recipes }) => !isProse && recipes.length > 0);
+  const layoutFiles = withoutSuperseded(texts.filter(isLayoutFile));
   const chosen = layoutFiles.length > 0 ? layoutFiles : texts;
   if (chosen.reduce((sum, { recipes }) => sum + recipes.length, 0) > MAX_BUILDS) {
     refuse(`${title} describes more than the limit of ${MAX_BUILDS} builds.`);
@@ -30,8 +30,16 @@ export function describedBuilds(
     });
     return isProse ? joinSteps(withoutRepeats(aboutTheseFiles(described))) : described;
   });
-  const distinct = withoutRepeats(layoutFiles.length > 0 ? builds : aboutTheseFiles(builds));
-  return [...distinct.filter(isComplete), ...distinct.filter((build) => !isComplete(build))];
+  return completeFirst(withoutRepeats(layoutFiles.length > 0 ? builds : aboutTheseFiles(builds)));
+}
+
+/** ESP-IDF's JSON says all that the argument files beside it do, and more. */
+function withoutSuperseded(layoutFiles: readonly LayoutText[]): LayoutText[] {
+  const fuller = layoutFiles.filter(
+    ({ path, recipes }) => nameKey(path) === 'flasher_args.json' && recipes[0].parts.length > 0,
+  );
+  const folders = new Set(fuller.map(({ path }) => folderOf(path)));
+  return layoutFiles.filter(({ path }) => isJson(path) || !folders.has(folderOf(path)));
 }
 
 export function namesFileAtHand(build: Build): boolean {
@@ -50,7 +58,7 @@ function nameFor(parts: readonly Part[], textPath: string, title: string): strin
   const likelyApps = sorted.filter(({ offset }) => offset > 0 && offset % 0x10000 === 0);
   const path = (likelyApps.at(0) ?? sorted.at(-1))?.path ?? '';
   const names = [stemOf(path), baseName(folderOf(path)), baseName(folderOf(textPath))];
-  return names.find((name) => projectWords(name).length > 0 && !/[$%]/.test(name)) ?? title;
+  return names.find((name) => projectWords(name).length > 0 && !/[$%!<]/.test(name)) ?? title;
 }
 
 /**
@@ -70,7 +78,7 @@ function withoutRepeats(builds: readonly Build[]): Build[] {
     const fewest = sharers.sort((a, b) => a.length - b.length).at(0) ?? [];
     return fewest.some(
       (other) =>
-        (other.keys.size > keys.size ? !isListed(build) : other.index < index) &&
+        (other.keys.size > keys.size ? !isJson(build.source) : other.index < index) &&
         (other.build.problem === undefined
           ? !build.problem
           : other.build.problem === build.problem) &&
@@ -83,8 +91,8 @@ function withoutRepeats(builds: readonly Build[]): Build[] {
   return rows.filter((row) => !isRepeat(row)).map(({ build }) => build);
 }
 
-function isListed({ source }: Build): boolean {
-  return /\.json$/i.test(source ?? '');
+function isJson(path = ''): boolean {
+  return /\.json$/i.test(path);
 }
 
 /** A script's commands for one chip are steps of one job, if all of them fit together. */

@@ -28,13 +28,15 @@ export async function inferredBuilds(pieces: readonly Piece[], title: string): P
     pieces.filter(({ role }) => role !== leadingRole),
   );
 
+  const namesakes = groupBy(mains, ({ path }) => [stemOf(path)]);
   const found: { main: Piece; build: Build }[] = [];
   const bootsFromParts = new Set<string>();
   for (const main of mains) {
     const own = companions.get(main) ?? [];
     const tables = tablesFor(main, own);
     for (const table of tables.length > 0 ? tables : [undefined]) {
-      const name = nameFor(main, title) + (table && tables.length > 1 ? ` (${table.path})` : '');
+      const name =
+        nameFor(main, namesakes, title) + (table && tables.length > 1 ? ` (${table.path})` : '');
       found.push({ main, build: await assemble(name, main, table, own) });
     }
     if (main.kind === 'app' && tables.length > 0 && own.some(({ role }) => role === 'boot')) {
@@ -43,17 +45,19 @@ export async function inferredBuilds(pieces: readonly Piece[], title: string): P
   }
   // Arduino also merges the parts into one padded image, which would wipe the board's settings.
   const wanted = found.filter(
-    ({ main }) => main.kind !== 'merged' || !bootsFromParts.has(projectKey(main)),
+    ({ main }) =>
+      !main.isPlaced && (main.kind !== 'merged' || !bootsFromParts.has(projectKey(main))),
   );
   const builds = wanted.map(({ build }) => build);
   const isUpdate = ({ loneKind }: Build): boolean => loneKind === 'app';
   return [...builds.filter((build) => !isUpdate(build)), ...builds.filter(isUpdate)];
 }
 
-function nameFor({ path, words }: Piece, title: string): string {
-  if (words.length > 0) return stemOf(path);
-  const folder = baseName(folderOf(path));
-  return projectWords(folder).length > 0 ? folder : title;
+/** After its file, unless the folder says more. */
+function nameFor({ path }: Piece, namesakes: ReadonlyMap<string, Piece[]>, title: string): string {
+  const names = [stemOf(path), baseName(folderOf(path))];
+  if (namesakes.get(names[0])?.length !== 1) names.reverse();
+  return names.find((name) => projectWords(name).length > 0) ?? title;
 }
 
 function tablesFor(main: Piece, own: readonly Piece[]): Piece[] {

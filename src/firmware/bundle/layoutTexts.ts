@@ -24,6 +24,10 @@ export interface LayoutText {
   isProse: boolean;
 }
 
+export function isLayoutFile({ isProse, recipes }: LayoutText): boolean {
+  return !isProse && recipes.length > 0;
+}
+
 /** What a text says about flashing, whatever its file is called. */
 export function readLayoutText(path: string, text: string): LayoutText {
   const trimmed = text.trim();
@@ -75,9 +79,8 @@ export async function readLayoutTexts(
     if (!isText(head) || (refusalFor(head) && !/\.(md|markdown)$/i.test(name))) continue;
     allowance -= member.sizeBytes;
     const text = readLayoutText(member.path, decode(await member.read()));
-    const saysSomething = text.recipes.length > 0;
-    if (saysSomething || TEXT_NAME.test(name)) texts.set(member, text);
-    hasLayoutFile ||= saysSomething && !text.isProse && LAYOUT_NAME.test(name);
+    if (text.recipes.length > 0 || TEXT_NAME.test(name)) texts.set(member, text);
+    hasLayoutFile ||= isLayoutFile(text) && LAYOUT_NAME.test(name);
   }
   return texts;
 }

@@ -56,7 +56,8 @@ async function unpack(
   const stream = decoder ? new decoder(take) : { push: take };
   const isDone = (): boolean => (isWhole ? filled > wanted : filled >= wanted);
 
-  const step = Math.max(STEP_BYTES.least, Math.min(STEP_BYTES.most, wanted >> 3));
+  const headStep = Math.max(STEP_BYTES.least, Math.min(STEP_BYTES.most, wanted >> 3));
+  const step = isWhole ? STEP_BYTES.most : headStep;
   for (let start = 0; start < packedBytes && !isDone(); start += step * STEPS_PER_READ) {
     const length = Math.min(step * STEPS_PER_READ, packedBytes - start);
     const block = await readRange(file, offset + start, length);

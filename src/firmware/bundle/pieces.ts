@@ -19,6 +19,8 @@ export interface Piece extends Member, Pick<Contents, 'kind' | 'chipFamily' | 'a
   partitions?: readonly Partition[];
   folder: string;
   words: readonly string[];
+  /** A command has already given it an address. */
+  isPlaced?: boolean;
 }
 
 export async function readPiece(member: Member): Promise<Piece> {
@@ -38,6 +40,7 @@ export async function readPiece(member: Member): Promise<Piece> {
 
 /** Unpacks no more than it takes to tell, since a release may hold hundreds of files. */
 async function readContents(member: Member): Promise<Contents> {
+  if (member.sizeBytes <= HEAD_BYTES.usualTable) return contentsOf(await member.read());
   const header = parseImageHeader(await member.head(IMAGE_HEAD_BYTES));
   if (header?.app) return { kind: 'app', chipFamily: header.chip?.family, apps: [] };
 
@@ -45,7 +48,6 @@ async function readContents(member: Member): Promise<Contents> {
   for (const length of [HEAD_BYTES.usualTable, HEAD_BYTES.anyTable]) {
     if (!contents.bootloader || contents.table || contents.apps.length > 0) break;
     contents = contentsOf(await member.head(length));
-    if (length >= member.sizeBytes) break;
   }
   return contents;
 }

@@ -5,7 +5,7 @@ import type { Pause } from '@/firmware/slices';
 import { listNames, type Build } from './build';
 import { describedBuilds, namesFileAtHand } from './describedBuilds';
 import { inferredBuilds } from './inferredBuilds';
-import { readLayoutText, readLayoutTexts } from './layoutTexts';
+import { isLayoutFile, readLayoutText, readLayoutTexts, type LayoutText } from './layoutTexts';
 import { MAX_TEXT_BYTES, refuse } from './limits';
 import type { Member, Readable } from './member';
 import { openFiles } from './openFiles';
@@ -37,29 +37,43 @@ export async function surveyFiles(picked: readonly Readable[], pause: Pause): Pr
   const idleTexts = members.filter(
     (member) => !member.isArchived && texts.get(member)?.recipes.length === 0,
   );
-  const survey = { title, files, idleTexts, isArchive };
 
-  const described = describedBuilds([...texts.values()], members, title);
-  const isBinding =
-    [...texts.values()].some(({ isProse, recipes }) => !isProse && recipes.length > 0) ||
-    described.some((build) => namesFileAtHand(build) && !build.isVague);
-  if (isBinding || (described.length > 0 && files.length === 0)) {
-    return { ...survey, builds: requireUsable(described) };
-  }
-  if (files.length === 0) {
-    const names = listNames(picked.map(({ name }) => name));
+  const builds = await findBuilds([...texts.values()], members, { title, files, isArchive });
+  if (builds.length === 0 && files.length === 0) {
+    const names = listNames(picked.map(({ name }) => baseName(name)));
     refuse(`No firmware (.bin), layout file or esptool command was found in ${names}.`);
   }
-  if (files.length === 1) return { ...survey, builds: [] };
+  return { title, builds, files, idleTexts, isArchive };
+}
 
+async function findBuilds(
+  texts: readonly LayoutText[],
+  members: readonly Member[],
+  { title, files, isArchive }: Pick<Survey, 'title' | 'files' | 'isArchive'>,
+): Promise<Build[]> {
+  const described = describedBuilds(texts, members, title);
+  if (texts.some(isLayoutFile) || (described.length > 0 && files.length === 0)) {
+    return requireUsable(described);
+  }
+  const commandsApply = described.some((build) => namesFileAtHand(build) && !build.isVague);
+  const commanded = commandsApply ? requireUsable(described) : [];
+  if (files.length < 2) return commanded;
+
+  // A README often shows the command for one board of many.
+  const named = new Set(
+    commanded.flatMap(({ parts }) => parts.flatMap(({ candidates }) => candidates)),
+  );
+  if (files.every((file) => named.has(file))) return commanded;
   const pieces: Piece[] = [];
-  for (const file of files) pieces.push(await readPiece(file));
-  const builds = await inferredBuilds(pieces, title);
-  const belongTogether = builds.some(({ parts }) => parts.length > 1);
+  for (const file of files) pieces.push({ ...(await readPiece(file)), isPlaced: named.has(file) });
+  const inferred = await inferredBuilds(pieces, title);
+  if (commanded.length > 0) return [...commanded, ...inferred];
+
+  const belongTogether = inferred.some(({ parts }) => parts.length > 1);
   const isBundle = isArchive
-    ? belongTogether || builds.length > 1
+    ? belongTogether || inferred.length > 1
     : belongTogether && pieces.some(({ partitions }) => partitions);
-  return { ...survey, builds: isBundle ? requireUsable(builds) : [] };
+  return isBundle ? requireUsable(inferred) : [];
 }
 
 export function surveyText(text: string): Survey {

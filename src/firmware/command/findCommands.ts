@@ -30,7 +30,7 @@ export function findCommands(text: string): Recipe[] {
     const line = variables.expand(written);
     const isAssignment = variables.assign(written);
     if (!ANY_VERB.test(line)) continue;
-    if (!isAssignment) variables.noteCommand();
+    if (!isAssignment) variables.noteCommand(written);
     if (seen.has(line)) continue;
     seen.add(line);
     for (const { recipe, merges } of commandsIn(line)) {

@@ -2,7 +2,7 @@
 const MAX_VALUE_LENGTH = 2048;
 const MAX_GROWTH = 4 * MAX_VALUE_LENGTH;
 
-const BATCH_ASSIGNMENT = /^\s*(?:if\s.{1,200}?[\s(])?@?set\s+(\/[ap]\s+)?("?)(\w+)=(.*)/i;
+const BATCH_ASSIGNMENT = /^\s*(?:(?:if|for)\s.{1,300}?[\s(])?@?set\s+(\/[ap]\s+)?("?)(\w+)=(.*)/i;
 /** sh, PowerShell and make. */
 const ASSIGNMENT =
   /^\s*(?:[^\s()]{1,60}\)\s*)?(?:(?:export|local|readonly)\s+|\$(?:env:)?)?([a-z_]\w*)\s*[:?]?=\s*(.*)/i;
@@ -16,7 +16,7 @@ const QUOTED_OR_NOT = /'[^']*'|"[^"]*"|[^'"]+/g;
 export class Variables {
   /** Null for one whose value depends on how the script runs. */
   private readonly values = new Map<string, string | null>();
-  private readonly setSinceCommand = new Set<string>();
+  private readonly unused = new Set<string>();
 
   /** Takes note of an assignment, and says whether the line was one. */
   assign(line: string): boolean {
@@ -25,20 +25,17 @@ export class Variables {
     const name = assignment.name.toLowerCase();
     const value = assignment.value === null ? null : this.substitute(assignment.value);
     const old = this.values.get(name);
-    // Two values with no command between them are two branches, unless one adds to the other.
+    // Two values with no use between them are two branches, unless one adds to the other.
     const isBranch =
-      this.setSinceCommand.has(name) &&
-      old !== '' &&
-      old !== value &&
-      !value?.startsWith(`${old} `);
+      this.unused.has(name) && old !== '' && old !== value && !value?.startsWith(`${old} `);
     const isKnown = value !== null && value.length <= MAX_VALUE_LENGTH && !isBranch;
     this.values.set(name, isKnown ? value : null);
-    this.setSinceCommand.add(name);
+    this.unused.add(name);
     return true;
   }
 
-  noteCommand(): void {
-    this.setSinceCommand.clear();
+  noteCommand(line: string): void {
+    for (const word of line.toLowerCase().match(/\w+/g) ?? []) this.unused.delete(word);
   }
 
   /** Unknown variables, and everything in single quotes, stay as written. */

@@ -15,6 +15,7 @@ import { totalSize } from '@/firmware/bundle/limits';
 import { folderOf } from '@/firmware/command/paths';
 import { kindLabel } from '@/firmware/describe';
 import { useTargetBoard } from '@/hooks/useBoard';
+import { useBoardTask } from '@/hooks/useBoardTask';
 import { createSearch } from '@/storage/search';
 
 import type { StepProps } from './stepProps';
@@ -30,6 +31,9 @@ const searchBuilds = createSearch<Build>({
 export function BuildSheet({ step, onClose }: StepProps<'build'>): ReactElement {
   const { device, known, saved } = useTargetBoard();
   const [query, setQuery] = useState('');
+  const task = useBoardTask();
+  const error = step.error ?? task.error?.message;
+  const isUnidentified = device !== undefined && !known;
   const isLong = step.builds.length >= SEARCH_FROM;
 
   const rows = rankBuilds(searchBuilds(step.builds, query), {
@@ -53,8 +57,22 @@ export function BuildSheet({ step, onClose }: StepProps<'build'>): ReactElement 
       holdsList={isLong}
       onClose={onClose}
       footer={
-        step.canAddFilesOnly && (
-          <Button label="Only add the files" onPress={() => step.answer('filesOnly')} />
+        (error || isUnidentified || step.canAddFilesOnly) && (
+          <>
+            {error ? <StateCard tone="bad" title="That did not work" text={error} /> : null}
+            {task.needsBootButton && <StateCard tone="warn" title="Hold BOOT and press RESET" />}
+            {isUnidentified && (
+              <Button
+                icon="hardware-chip-outline"
+                label="Show my chip’s builds first"
+                busy={task.running}
+                onPress={() => void task.identify(device.id)}
+              />
+            )}
+            {step.canAddFilesOnly && (
+              <Button label="Only add the files" onPress={() => step.answer('filesOnly')} />
+            )}
+          </>
         )
       }
     >

@@ -25,7 +25,7 @@ export function PartRow({ part, enabled, onPress }: PartRowProps): ReactElement 
         {formatAddress(offset)}
       </Typography>
       <View className="flex-1">
-        <Typography numberOfLines={2} tone={enabled ? 'neutral' : 'muted'}>
+        <Typography tone={enabled ? 'neutral' : 'muted'}>
           {part.md5 ? name : (file?.name ?? name)}
         </Typography>
         <Typography variant="caption" tone={file ? 'muted' : 'warn'}>

@@ -39,7 +39,11 @@ export function PartSheet({ part, onAnswer, onClose }: PartSheetProps): ReactEle
   );
 
   return (
-    <Sheet eyebrow={`File for ${formatAddress(part.offset)}`} title={part.name} onClose={onClose}>
+    <Sheet
+      eyebrow="Choose the file"
+      title={`${formatAddress(part.offset)} ${part.name}`}
+      onClose={onClose}
+    >
       <OptionRow
         icon="folder-open-outline"
         title="Pick a file"

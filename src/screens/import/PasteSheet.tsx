@@ -48,7 +48,7 @@ export function PasteSheet({ step, onClose }: StepProps<'paste'>): ReactElement 
         value={text}
         onChangeText={setText}
         error={text === shownPart(step.text) ? step.error : null}
-        hint="A whole README, script or build log will do."
+        hint="Or a whole README, script or log."
       />
     </Sheet>
   );

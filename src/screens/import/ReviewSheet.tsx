@@ -28,9 +28,10 @@ import { PartSheet } from './PartSheet';
 import type { StepProps } from './stepProps';
 
 const MAX_LINES_IN_CARD = 5;
+const BACK_LABELS = { builds: 'Choose another build', command: 'Edit the command' };
 
 export function ReviewSheet({ step, onClose }: StepProps<'review'>): ReactElement {
-  const { review, error, canGoBack, canAddFilesOnly, answer } = step;
+  const { review, error, backTo, canAddFilesOnly, answer } = step;
   const [choosingFor, setChoosingFor] = useState<ReviewPart | null>(null);
   if (choosingFor) {
     return <PartSheet part={choosingFor} onAnswer={answer} onClose={() => setChoosingFor(null)} />;
@@ -80,10 +81,8 @@ export function ReviewSheet({ step, onClose }: StepProps<'review'>): ReactElemen
           />
         ))}
       </RowGroup>
-      {canGoBack && (
-        <Button label="Choose another build" onPress={() => answer({ action: 'back' })} />
-      )}
-      {canAddFilesOnly && !canGoBack && (
+      {backTo && <Button label={BACK_LABELS[backTo]} onPress={() => answer({ action: 'back' })} />}
+      {canAddFilesOnly && (
         <Button label="Only add the files" onPress={() => answer({ action: 'filesOnly' })} />
       )}
     </Sheet>

@@ -10,3 +10,10 @@ export interface ImportDeps {
   md5: Md5;
   pickFiles(options: { multiple: boolean }): Promise<SourceFile[]>;
 }
+
+export function releasing<Result>(
+  files: readonly SourceFile[],
+  work: () => Promise<Result>,
+): Promise<Result> {
+  return work().finally(() => files.forEach((file) => file.release()));
+}

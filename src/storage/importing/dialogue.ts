@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { sleep, type Clock } from '@/base/clock';
-import { BootpinError } from '@/base/errors';
+import { BootpinError, toBootpinError } from '@/base/errors';
 
 import type { Step } from './steps';
 
@@ -92,4 +92,11 @@ export class Dialogue {
     this.cancelBusyTimer = undefined;
     this.store.setState({ step });
   }
+}
+
+/** Words for a failure that the user can answer. Cancelling is not one. */
+export function messageOf(thrown: unknown): string {
+  const { code, message } = toBootpinError(thrown);
+  if (code === 'CANCELLED') throw thrown;
+  return message;
 }

@@ -1,10 +1,10 @@
-import { toBootpinError } from '@/base/errors';
 import { refuse } from '@/firmware/bundle/limits';
 import type { Member } from '@/firmware/bundle/member';
 import { baseName } from '@/firmware/command/paths';
 import type { Firmware } from '@/storage/schemas';
 
 import type { ImportDeps } from './deps';
+import { messageOf } from './dialogue';
 import { checkTotalSize, loadFile, type LoadedFile } from './loadFile';
 import { mendMissing } from './save';
 
@@ -65,9 +65,7 @@ async function loadEach(
     try {
       files.push(await loadFile(member, md5));
     } catch (thrown) {
-      const { code, message } = toBootpinError(thrown);
-      if (code !== 'INPUT_REFUSED') throw thrown;
-      refusals.push(message);
+      refusals.push(messageOf(thrown));
     }
   }
   return { files, refusals };

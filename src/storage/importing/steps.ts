@@ -24,12 +24,16 @@ export interface PasteStep {
   answer(text: string): void;
 }
 
+export type BuildChoice = Build | 'filesOnly';
+
 export interface BuildStep {
   kind: 'build';
   title: string;
   builds: readonly Build[];
+  /** Why the build chosen before could not be used. */
+  error?: string;
   canAddFilesOnly: boolean;
-  answer(choice: Build | 'filesOnly'): void;
+  answer(choice: BuildChoice): void;
 }
 
 export type NextStep = 'flash' | 'open';
@@ -43,13 +47,16 @@ export type ReviewAnswer =
   | { action: 'back' }
   | { action: 'filesOnly' };
 
-export interface ReviewStep {
+export interface WaysOut {
+  backTo?: 'builds' | 'command';
+  canAddFilesOnly: boolean;
+}
+
+export interface ReviewStep extends WaysOut {
   kind: 'review';
   review: Review;
   /** Why the last answer changed nothing. */
   error?: string;
-  canGoBack: boolean;
-  canAddFilesOnly: boolean;
   answer(answer: ReviewAnswer): void;
 }
 
