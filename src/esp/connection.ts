@@ -190,13 +190,11 @@ export class Connection {
   }
 
   private async startStub(rom: Peer): Promise<Peer> {
-    try {
-      await startStub(this.link, rom, this.recovery.stubUploadBaud);
-      this.responder = 'stub';
-      return { ...rom, responder: 'stub' };
-    } finally {
-      this.recovery.noteStubStart(this.responder === 'stub');
-    }
+    const uploadBaud = this.recovery.beginStubUpload({ canHurry: !rom.chip.romCannotFlash });
+    await startStub(this.link, rom, uploadBaud);
+    this.recovery.noteStubStarted();
+    this.responder = 'stub';
+    return { ...rom, responder: 'stub' };
   }
 }
 

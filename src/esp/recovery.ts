@@ -17,36 +17,34 @@ const RETRIES: Partial<Record<ErrorCode, number>> = {
   VERIFY_MISMATCH: 1,
 };
 
-/** With no lower rate left to try, the stub itself is the next suspect. */
+/** With no lower rate left to try, the stub and its long frames are the next suspect. */
 const LINK_FAULTS_BEFORE_ROM = 4;
-const STUB_STARTS_BEFORE_ROM = 2;
+const FAILED_UPLOADS_BEFORE_ROM = 2;
 
 /** Decides, after each fault, whether to try again and how much more carefully. */
 export class Recovery {
   /** The rate to work at. */
   baud = ROM_BAUD;
   steppedDown = false;
+  trustsStub = true;
 
   private readonly strikes = new Map<ErrorCode, number>();
   private lastLinkFaultAt = -Infinity;
-  private failedStubStarts = 0;
-  private stubEverFailed = false;
-  private stubDistrusted = false;
+  private upload: 'hurried' | 'plain' | null = null;
+  private mayHurry = true;
+  private failedUploads = 0;
 
   constructor(private readonly clock: Clock) {}
 
-  get trustsStub(): boolean {
-    return !this.stubDistrusted && this.failedStubStarts < STUB_STARTS_BEFORE_ROM;
+  /** Returns the rate to send the stub at. Until it has started, faults are put down to this. */
+  beginStubUpload({ canHurry }: { canHurry: boolean }): number {
+    this.upload = canHurry && this.mayHurry && this.baud > ROM_BAUD ? 'hurried' : 'plain';
+    return this.upload === 'hurried' ? this.baud : ROM_BAUD;
   }
 
-  /** After a failure the stub is sent the slow way, as Espressif's own tools send it. */
-  get stubUploadBaud(): number {
-    return this.stubEverFailed ? ROM_BAUD : this.baud;
-  }
-
-  noteStubStart(started: boolean): void {
-    this.failedStubStarts = started ? 0 : this.failedStubStarts + 1;
-    this.stubEverFailed ||= !started;
+  noteStubStarted(): void {
+    this.upload = null;
+    this.failedUploads = 0;
   }
 
   /** The job got further than ever before, so earlier faults are forgiven. */
@@ -56,19 +54,42 @@ export class Recovery {
 
   /** `linkBaud` is the rate at which the fault struck. */
   shouldRetry(code: ErrorCode, linkBaud: number): boolean {
-    if (code === 'LINK_UNSTABLE' && linkBaud > ROM_BAUD && this.stepDownIfRepeated()) return true;
+    const { upload } = this;
+    this.upload = null;
+    if (code !== 'LINK_UNSTABLE') return this.strike(code);
 
-    const strikes = (this.strikes.get(code) ?? 0) + 1;
-    this.strikes.set(code, strikes);
-    this.stubDistrusted ||= code === 'LINK_UNSTABLE' && strikes >= LINK_FAULTS_BEFORE_ROM;
-    return strikes <= (RETRIES[code] ?? 0);
+    if (upload === 'hurried') {
+      // A ROM can fail to keep up with a rate that the stub holds with ease.
+      this.mayHurry = false;
+      return true;
+    }
+    if (linkBaud > ROM_BAUD && this.stepDownIfRepeated()) return true;
+
+    const mayRetry = this.strike(code);
+    if (upload === 'plain') this.failedUploads++;
+    this.trustsStub &&=
+      this.failedUploads < FAILED_UPLOADS_BEFORE_ROM &&
+      this.strikesFor(code) < LINK_FAULTS_BEFORE_ROM;
+    return mayRetry;
+  }
+
+  private strikesFor(code: ErrorCode): number {
+    return this.strikes.get(code) ?? 0;
+  }
+
+  /** Returns whether a retry is left. */
+  private strike(code: ErrorCode): boolean {
+    this.strikes.set(code, this.strikesFor(code) + 1);
+    return this.strikesFor(code) <= (RETRIES[code] ?? 0);
   }
 
   private stepDownIfRepeated(): boolean {
-    const isRepeat = this.clock.now() - this.lastLinkFaultAt < REPEAT_WINDOW_MS;
+    const now = this.clock.now();
+    const isRepeat =
+      now - this.lastLinkFaultAt < REPEAT_WINDOW_MS || this.strikesFor('LINK_UNSTABLE') > 0;
     const lower = FALLBACK_BAUDS.find((baud) => baud < this.baud);
-    this.lastLinkFaultAt = this.clock.now();
-    if (lower === undefined || !(isRepeat || this.strikes.has('LINK_UNSTABLE'))) return false;
+    this.lastLinkFaultAt = now;
+    if (!isRepeat || lower === undefined) return false;
 
     this.baud = lower;
     this.steppedDown = true;

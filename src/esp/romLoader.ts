@@ -6,7 +6,7 @@ import { linkFault } from './faults';
 import type { Link } from './link';
 import { type Loader, requestMd5, writeTimeoutMs } from './loader';
 import { dataRequest, request } from './protocol';
-import { type Region, splitRange, splitRegion } from './region';
+import { contentsOf, type Region, splitRange, splitRegion } from './region';
 
 const FRAME_SIZE = KIB;
 const READ_SIZE = 64;

@@ -10,21 +10,19 @@ const RAM_BLOCK_SIZE = 0x1800;
 const USB_OTG_RAM_BLOCK_SIZE = 0x800;
 const GREETING = 'OHAI';
 
-/** The stub may take over the skewed rate that the ROM was asked for. A UART bears about this much. */
-const MAX_BAUD_SKEW = 0.035;
+/** Copying to RAM takes no time, and a hurried upload that fails should fail soon. */
+const HURRIED_TIMEOUT_MS = 300;
 
 /**
  * Has the ROM load and start Espressif's stub.
  *
  * The code alone takes 0.6 s at the ROM's baud, so it travels at `uploadBaud`. The link then drops
- * back, because some stubs set the UART up afresh and expect to find it as a reset leaves it.
+ * back, because some stubs set the UART up afresh, at the ROM's baud.
  */
 export async function startStub(link: Link, rom: Peer, uploadBaud: number): Promise<void> {
-  const { chip, info, romBaudFactor } = rom;
-  const stub = await chip.stub(info.revision ?? 0);
+  const stub = await rom.chip.stub(rom.info.revision ?? 0);
 
-  const canHurry = !chip.romCannotFlash && Math.abs(romBaudFactor - 1) <= MAX_BAUD_SKEW;
-  if (canHurry) await changeBaud(link, rom, Math.max(uploadBaud, ROM_BAUD));
+  await changeBaud(link, rom, uploadBaud);
   await writeRam(link, stub.text_start, toByteArray(stub.text));
   await changeBaud(link, rom, ROM_BAUD);
   await writeRam(link, stub.data_start, toByteArray(stub.data));
@@ -37,11 +35,12 @@ export async function startStub(link: Link, rom: Peer, uploadBaud: number): Prom
 
 async function writeRam(link: Link, address: number, bytes: Uint8Array): Promise<void> {
   const blockSize = link.lease.bridge.link === 'usb-otg' ? USB_OTG_RAM_BLOCK_SIZE : RAM_BLOCK_SIZE;
+  const timeoutMs = link.baud > ROM_BAUD ? HURRIED_TIMEOUT_MS : REPLY_TIMEOUT_MS;
   const blocks = splitRange({ offset: 0, sizeBytes: bytes.length }, blockSize);
   await link.command(request('MEM_BEGIN', bytes.length, blocks.length, blockSize, address));
   for (const [sequence, { offset, sizeBytes }] of blocks.entries()) {
     const block = bytes.subarray(offset, offset + sizeBytes);
-    await link.command(dataRequest('MEM_DATA', sequence, block));
+    await link.command(dataRequest('MEM_DATA', sequence, block), timeoutMs);
   }
 }
 

@@ -31,7 +31,7 @@ export interface Chip {
   /** The stub works out a new baud as if it were still at the ROM's, so a second change misses. */
   stubChangesBaudOnce?: boolean;
 
-  /** The ROM can neither hash nor inflate, and erases more than it is told to. */
+  /** The ROM cannot hash, inflate or change its baud, and erases more than it is told to. */
   romCannotFlash?: boolean;
   /**
    * Set only once the real ROM has been seen to write no more than it was sent. The ESP32's writes

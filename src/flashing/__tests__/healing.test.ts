@@ -101,6 +101,16 @@ it('falls back to the ROM when the stub never starts, with no loss of speed', as
   rig.expectFlashToHold([app]);
 });
 
+it('sends the stub again, slowly, to a ROM that cannot keep up, and holds it against nothing', async () => {
+  const rig = await plugIn();
+  const loseAByte = () =>
+    rig.board.faults.glitch({ direction: 'toBoard', kind: 'lose', afterBytes: 3000 });
+  loseAByte();
+  rig.board.faults.after(1, 'bytesWritten', loseAByte);
+  expect(await rig.flash([app])).toMatchObject({ result: 'success', baud: 921_600 });
+  expect(rig.commands).toContain('DEFL_END');
+});
+
 it('heals a USB write that fails once', async () => {
   const rig = await plugIn();
   rig.board.faults.after(70_000, 'bytesWritten', () =>
