@@ -5,15 +5,16 @@ import { ActionCard } from '@/components/ActionCard';
 import { Button } from '@/components/Button';
 import { StateCard } from '@/components/StateCard';
 import { isSecured } from '@/esp/identify';
+import type { KnownBoard } from '@/flashing/knownBoards';
 import { openTab, useNav } from '@/hooks/useNav';
 
 import { verdictOn } from './boardAreas';
 import { BoardMap } from './BoardMap';
 import { EraseSheet } from './EraseSheet';
-import type { BoardWork, TargetBoard } from './useBoardWork';
+import type { BoardWork } from './useBoardWork';
 
 interface BoardContentsProps {
-  board: TargetBoard;
+  board: KnownBoard;
   work: BoardWork;
 }
 
@@ -50,16 +51,16 @@ export function BoardContents({ board, work }: BoardContentsProps): ReactElement
       {layout ? (
         <StateCard {...verdictOn(layout)} />
       ) : (
-        <Button icon="refresh" label="Read the board" onPress={() => work.read(board.usbId)} />
+        <Button icon="refresh" label="Read the board" onPress={work.read} />
       )}
       <ActionCard
         emphasis={layout?.hasBootloader ? 'primary' : 'secondary'}
         icon="download-outline"
         label="Back up the board"
         detail={`All ${chip.flashSizeBytes ? formatSize(chip.flashSizeBytes) : 'of it'}, to the Library`}
-        onPress={() => work.backUp(board, null)}
+        onPress={() => work.backUp(null)}
       />
-      {layout && <BoardMap layout={layout} onBackUp={(area) => work.backUp(board, area)} />}
+      {layout && <BoardMap layout={layout} onBackUp={work.backUp} />}
       <Button
         emphasis="danger"
         icon="trash-outline"
@@ -67,11 +68,7 @@ export function BoardContents({ board, work }: BoardContentsProps): ReactElement
         onPress={() => setIsAskingToErase(true)}
       />
       {isAskingToErase && (
-        <EraseSheet
-          chip={chip}
-          onErase={(options) => work.erase(board, options)}
-          onClose={() => setIsAskingToErase(false)}
-        />
+        <EraseSheet chip={chip} onErase={work.erase} onClose={() => setIsAskingToErase(false)} />
       )}
     </>
   );

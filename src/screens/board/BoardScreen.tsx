@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { RecoveryCard } from '@/components/RecoveryCard';
 import { Screen } from '@/components/Screen';
-import { useBoard, useTargetBoard } from '@/hooks/useBoard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { RouteProps } from '@/navigation/routes';
 
@@ -32,18 +31,14 @@ const LEAVE_ERASE = {
 /** What is on a board, with its backups and the erase. */
 export function BoardScreen({ route }: RouteProps<'Board'>): ReactElement {
   const work = useBoardWork(route.params.usbId);
-  const { task, activity, outcome } = work;
-  const opened = useBoard(work.usbId);
-  // A board that is plugged in again has a new id.
-  const replugged = useTargetBoard();
-  const { device, known } = opened.device ? opened : { device: replugged.device, known: undefined };
+  const { isAttached, known, task, activity, outcome, read } = work;
 
   useLeaveGuard(
     task.running && activity !== 'reading',
     activity === 'erasing' ? LEAVE_ERASE : STOP_BACKUP,
   );
   const readIfUnknown = useEffectEvent(() => {
-    if (device && !known?.layout) work.read(device.id);
+    if (!known?.layout) read();
   });
   useEffect(() => readIfUnknown(), []);
 
@@ -56,19 +51,20 @@ export function BoardScreen({ route }: RouteProps<'Board'>): ReactElement {
     );
   }
 
-  const read = device && ((): void => work.read(device.id));
   return (
     <Screen
       title={TITLE}
-      actions={read && <IconButton icon="refresh" label="Read again" onPress={read} />}
+      actions={isAttached && <IconButton icon="refresh" label="Read again" onPress={read} />}
     >
       {task.error && <RecoveryCard error={task.error} />}
       {outcome.backupId ? <SavedBackupCard id={outcome.backupId} /> : null}
-      {device && known ? (
-        <BoardContents board={{ ...known, usbId: device.id }} work={work} />
+      {known ? (
+        <BoardContents board={known} work={work} />
       ) : task.error ? (
-        read && <Button emphasis="primary" icon="refresh" label="Read the board" onPress={read} />
-      ) : read ? (
+        isAttached && (
+          <Button emphasis="primary" icon="refresh" label="Read the board" onPress={read} />
+        )
+      ) : isAttached ? (
         <EmptyState
           title="Not read yet"
           text="See this board’s partitions and apps, and back it up."

@@ -15,17 +15,16 @@ export async function saveBackup(
   usbId: string,
   area: NamedRange | null,
   hooks: ToolHooks,
-): Promise<{ backup: Firmware; usbId: string }> {
-  const { chip, offset, bytes, md5, deviceId } = await backUpFlash(flashDeps, usbId, area, hooks);
+): Promise<Firmware> {
+  const { chip, offset, bytes, md5 } = await backUpFlash(flashDeps, usbId, area, hooks);
   const macEnding = chip.mac?.split(':').slice(-3).join('');
   const when = formatDateTime(isoNow(flashDeps.clock)).replace(':', '');
   const words = ['Backup', chip.chipFamily, macEnding, area?.label, when];
-  const backup = await storage.library.add({
+  return storage.library.add({
     name: `${words.filter(Boolean).join(' ')}.bin`,
     bytes,
     md5,
     chipFamily: chip.chipFamily,
     backup: { mac: chip.mac ?? undefined, offset },
   });
-  return { backup, usbId: deviceId };
 }

@@ -4,6 +4,7 @@ import { blankLayout } from '@/firmware/boardLayout';
 import { eraseBoard, type ToolHooks } from '@/flashing/boardTools';
 import type { KnownBoard } from '@/flashing/knownBoards';
 import { NO_PROGRESS } from '@/flashing/progress';
+import { useBoard, useTargetBoard } from '@/hooks/useBoard';
 import { useBoardTask, type BoardTask } from '@/hooks/useBoardTask';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -11,77 +12,75 @@ import { saveBackup, type NamedRange } from './backups';
 
 export type Activity = 'reading' | 'backingUp' | 'erasing';
 
-export interface TargetBoard extends KnownBoard {
-  usbId: string;
-}
-
 interface Outcome {
   backupId?: string;
   isErased?: boolean;
 }
 
 export interface BoardWork {
-  /** Follows a native USB board, which may return from a restart under a new id. */
-  usbId: string;
+  isAttached: boolean;
+  /** Undefined until the board has been read, and again once it is unplugged. */
+  known?: KnownBoard;
   task: BoardTask;
   activity: Activity;
   outcome: Outcome;
-  read(usbId: string): void;
-  backUp(board: TargetBoard, area: NamedRange | null): void;
-  erase(board: TargetBoard, options: { backUpFirst: boolean }): void;
+  read(): void;
+  backUp(area: NamedRange | null): void;
+  erase(options: { backUpFirst: boolean }): void;
 }
 
-export function useBoardWork(firstUsbId: string): BoardWork {
+export function useBoardWork(openedId: string): BoardWork {
   const runtime = useRuntime();
   const task = useBoardTask();
-  const [usbId, setUsbId] = useState(firstUsbId);
+  const [usbId, setUsbId] = useState(openedId);
   const [activity, setActivity] = useState<Activity>('reading');
   const [outcome, setOutcome] = useState<Outcome>({});
+  const { device, known } = useBoard(usbId);
+  // A board that is plugged in again has a new id, and may be another board.
+  const replugged = useTargetBoard().device;
+  const attached = device ?? replugged;
 
-  const follow = (board: TargetBoard): TargetBoard => {
-    runtime.knownBoards.setState({ [board.usbId]: { chip: board.chip, layout: board.layout } });
-    setUsbId(board.usbId);
-    return board;
-  };
+  const setLayout = (layout: KnownBoard['layout']): void =>
+    runtime.knownBoards.setState({ [usbId]: known && { ...known, layout } });
 
-  const backUp = async (
-    board: TargetBoard,
-    area: NamedRange | null,
-    hooks: ToolHooks,
-  ): Promise<TargetBoard> => {
+  const backUp = async (area: NamedRange | null, hooks: ToolHooks): Promise<void> => {
     setActivity('backingUp');
-    const saved = await saveBackup(runtime, board.usbId, area, hooks);
-    setOutcome({ backupId: saved.backup.id });
-    return follow({ ...board, usbId: saved.usbId });
+    setOutcome({ backupId: (await saveBackup(runtime, usbId, area, hooks)).id });
   };
 
-  const erase = async (board: TargetBoard, hooks: ToolHooks): Promise<void> => {
+  const erase = async (hooks: ToolHooks): Promise<void> => {
     setActivity('erasing');
     hooks.onProgress?.(NO_PROGRESS);
     // If the erase fails halfway, the old map must not come back.
-    follow({ ...board, layout: null });
-    const { deviceId } = await eraseBoard(runtime.flashDeps, board.usbId, hooks);
+    setLayout(null);
+    await eraseBoard(runtime.flashDeps, usbId, hooks);
     setOutcome((before) => ({ ...before, isErased: true }));
-    follow({ ...board, usbId: deviceId, layout: board.layout && blankLayout(board.layout) });
+    if (known?.layout) setLayout(blankLayout(known.layout));
   };
 
-  const start = (work: (hooks: ToolHooks) => Promise<unknown>): void => {
+  const start = (work: (hooks: ToolHooks) => Promise<void>): void => {
     setOutcome({});
     void task.run(work);
   };
 
   return {
-    usbId,
+    isAttached: attached !== undefined,
+    known,
     task,
     activity,
     outcome,
-    read(id) {
+    read() {
+      if (!attached) return;
+      setUsbId(attached.id);
       setActivity('reading');
       setOutcome({});
-      void task.identify(id).then((newId) => setUsbId(newId ?? id));
+      void task.identify(attached.id);
     },
-    backUp: (board, area) => start((hooks) => backUp(board, area, hooks)),
-    erase: (board, { backUpFirst }) =>
-      start(async (hooks) => erase(backUpFirst ? await backUp(board, null, hooks) : board, hooks)),
+    backUp: (area) => start((hooks) => backUp(area, hooks)),
+    erase: ({ backUpFirst }) =>
+      start(async (hooks) => {
+        if (backUpFirst) await backUp(null, hooks);
+        await erase(hooks);
+      }),
   };
 }
