@@ -19,8 +19,8 @@ const OUTCOMES: Partial<FlashRecord>[] = [
   { result: 'failed', errorCode: 'USB_DETACHED' },
   { result: 'cancelled', errorCode: 'CANCELLED' },
   { eraseAll: true },
-  { result: 'failed', errorCode: 'VERIFY_MISMATCH' },
   {},
+  { result: 'failed', errorCode: 'VERIFY_MISMATCH' },
   {},
 ];
 

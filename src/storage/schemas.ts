@@ -115,6 +115,8 @@ export const flashRecordSchema = z.object({
   entries: z.array(
     z.object({
       offset: count,
+      /** The user left the address to Bootpin. */
+      isAutomatic: z.boolean().optional(),
       firmwareName: z.string(),
       sizeBytes: count,
       md5: z.string(),

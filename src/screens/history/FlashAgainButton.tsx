@@ -24,9 +24,10 @@ export function FlashAgainButton({ record }: FlashAgainButtonProps): ReactElemen
   const setUp = (): void => {
     const { options, eraseAll } = record;
     const [{ firmwareId, offset }] = entries;
+    const addressText = record.entries[0].isAutomatic ? undefined : formatAddress(offset);
     const fitsQuick =
       entries.length === 1 && Object.values(options).every((value) => value === 'keep');
-    if (fitsQuick) openQuick({ firmwareId, addressText: formatAddress(offset), eraseAll });
+    if (fitsQuick) openQuick({ firmwareId, addressText, eraseAll });
     else void openStudio({ entries, options, eraseAll });
   };
 
@@ -34,8 +35,8 @@ export function FlashAgainButton({ record }: FlashAgainButtonProps): ReactElemen
     <>
       {gone.length > 0 && (
         <Typography variant="caption" tone="warn" className="text-center">
-          {gone.length === 1 ? `${gone[0]} is` : `${formatCount(gone.length, 'file')} are`} no
-          longer in the Library.
+          {gone.length === 1 ? `${gone[0]} is` : `${formatCount(gone.length, 'file')} are`} missing
+          from the Library.
         </Typography>
       )}
       <Button

@@ -88,6 +88,8 @@ export function HistoryScreen({ route }: RouteProps<'History'>): ReactElement {
         onChange={setResult}
       />
       <CardList
+        // New results start from the top.
+        key={`${result} ${query}`}
         items={shown}
         renderItem={(record) => <RecordRow record={record} />}
         empty={

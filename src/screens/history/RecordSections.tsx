@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 
+import type { ByteRange } from '@/base/bytes';
 import { formatAddress, formatDateTime, formatDuration, formatSize } from '@/base/format';
 import { flashBaudLabel } from '@/components/BaudRow';
 import { RowGroup } from '@/components/Card';
 import { CopyRow } from '@/components/CopyRow';
-import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { ValueRow } from '@/components/ValueRow';
 import { durationOf } from '@/storage/history';
 import type { FlashRecord } from '@/storage/schemas';
+
+function placeOf({ offset, sizeBytes }: ByteRange): string {
+  return `${formatSize(sizeBytes)} at ${formatAddress(offset)}`;
+}
 
 interface RecordSectionsProps {
   record: FlashRecord;
@@ -33,12 +37,9 @@ export function RecordSections({ record }: RecordSectionsProps): ReactElement {
       </Section>
       {entries.length > 0 && (
         <Section label="Firmware">
-          {entries.map(({ firmwareName, offset, sizeBytes, md5 }, index) => (
+          {entries.map(({ firmwareName, md5, ...range }, index) => (
             <RowGroup key={index}>
-              <ListRow
-                title={firmwareName}
-                detail={`${formatSize(sizeBytes)} at ${formatAddress(offset)}`}
-              />
+              <ValueRow label={placeOf(range)} value={firmwareName} />
               <CopyRow label="MD5" value={md5} />
             </RowGroup>
           ))}
@@ -47,12 +48,8 @@ export function RecordSections({ record }: RecordSectionsProps): ReactElement {
       {keptRanges.length > 0 && (
         <Section label="Kept on the board">
           <RowGroup>
-            {keptRanges.map(({ label, offset, sizeBytes }) => (
-              <ValueRow
-                key={offset}
-                label={label}
-                value={`${formatSize(sizeBytes)} at ${formatAddress(offset)}`}
-              />
+            {keptRanges.map((range) => (
+              <ValueRow key={range.offset} label={range.label} value={placeOf(range)} />
             ))}
           </RowGroup>
         </Section>

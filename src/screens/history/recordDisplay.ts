@@ -1,3 +1,4 @@
+import { endOf } from '@/base/bytes';
 import { ERROR_HELP, type BootpinError, type ErrorCode } from '@/base/errors';
 import { formatSize } from '@/base/format';
 import type { BadgeProps } from '@/components/Badge';
@@ -12,11 +13,13 @@ export const RESULT_BADGES: Record<FlashResult | 'running', Required<BadgeProps>
   running: { label: 'Flashing', tone: 'neutral', icon: 'flash' },
 };
 
-/** Names a flash by its largest file: every layout begins with the same bootloader.bin. */
+const FIRST_APP_ADDRESS = 0x10000;
+
+/** Names a flash by its app, since every layout begins with the same bootloader.bin. */
 export function recordTitle({ entries }: FlashRecord): string {
-  if (entries.length === 0) return 'No firmware';
-  const largest = entries.reduce((a, b) => (b.sizeBytes > a.sizeBytes ? b : a));
-  return largest.firmwareName;
+  const byAddress = [...entries].sort((a, b) => a.offset - b.offset);
+  const app = byAddress.find((entry) => endOf(entry) > FIRST_APP_ADDRESS);
+  return (app ?? byAddress.at(0))?.firmwareName ?? 'No firmware';
 }
 
 /** For a success: `Wrote 128 KiB, 2.4 MiB already matched`. */

@@ -49,7 +49,7 @@ export function FirmwareDetailScreen({ route }: RouteProps<'FirmwareDetail'>): R
       label={label}
       value={value || 'None'}
       tone={value ? 'neutral' : 'muted'}
-      icon="pencil-outline"
+      icon="create-outline"
       onPress={() => setEditing(field)}
     />
   );

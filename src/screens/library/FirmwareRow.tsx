@@ -18,14 +18,15 @@ interface FirmwareRowProps {
 }
 
 export function FirmwareRow({ firmware }: FirmwareRowProps): ReactElement {
-  const { id, name, sizeBytes, importedAt, chipFamily, tags } = firmware;
+  const { id, name, sizeBytes, importedAt, chipFamily, tags, facts } = firmware;
   const nav = useNav();
   const isMissing = useStore(useRuntime().storage.library.missing, (ids) => ids.has(id));
+  const build = [facts.projectName, facts.version].join(' ');
   return (
     <Card>
       <ListRow
         title={name}
-        detail={`${formatSize(sizeBytes)} · ${formatDateTime(importedAt)}`}
+        detail={`${build}\n${formatSize(sizeBytes)} · ${formatDateTime(importedAt)}`.trim()}
         onPress={() => nav.navigate('FirmwareDetail', { id })}
       >
         {isMissing && <Badge tone="bad" icon="alert-circle" label="Missing file" />}

@@ -47,7 +47,7 @@ export function LibraryScreen(): ReactElement {
     {
       icon: 'clipboard-outline',
       title: 'Paste command',
-      detail: 'An esptool line from a README',
+      detail: 'A README’s esptool line',
       onPress: pasteCommand,
     },
   ] as const;
@@ -106,6 +106,8 @@ function FirmwareList({ library }: FirmwareListProps): ReactElement {
       </View>
       {tags.length > 0 && <FilterPills values={tags} chosen={tag} onChange={setChosenTag} />}
       <CardList
+        // New results start from the top.
+        key={`${tag} ${query}`}
         items={searchLibrary(library, query, tag)}
         renderItem={(firmware) => <FirmwareRow firmware={firmware} />}
         empty={

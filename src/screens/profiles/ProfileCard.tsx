@@ -48,7 +48,7 @@ export function ProfileCard({
         </View>
       )}
       <View className="flex-row flex-wrap gap-x-2 border-t-hairline border-line px-3 py-0.5">
-        <Pill icon="pencil-outline" label="Edit" spokenLabel={`Edit ${name}`} onPress={onEdit} />
+        <Pill icon="create-outline" label="Edit" spokenLabel={`Edit ${name}`} onPress={onEdit} />
         <Pill
           icon="share-social-outline"
           label="Export"

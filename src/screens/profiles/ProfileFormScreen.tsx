@@ -58,7 +58,9 @@ export function ProfileFormScreen({ route }: RouteProps<'ProfileForm'>): ReactEl
 
   const save = async (): Promise<void> => {
     setSubmitted(true);
-    if (!profile || !(await runSave(() => profiles.save(profile)))) return;
+    // The field at fault may be scrolled out of view.
+    if (!profile) return toast('Check the marked fields');
+    if (!(await runSave(() => profiles.save(profile)))) return;
     toast('Profile saved');
     setFinished(true);
   };

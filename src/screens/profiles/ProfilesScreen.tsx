@@ -5,7 +5,6 @@ import { formatAddress } from '@/base/format';
 import { ActionCard } from '@/components/ActionCard';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
-import { attempt } from '@/components/dialogs/dialogs';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { draftOfLayout } from '@/flashing/drafts';
@@ -55,7 +54,7 @@ export function ProfilesScreen(): ReactElement {
             status={profileStatus(profile, { library, missing, layouts, boardFamily })}
             onApply={() => apply(profile)}
             onEdit={() => nav.navigate('ProfileForm', { id: profile.id })}
-            onExport={() => void attempt(() => exportProfile(profile.id))}
+            onExport={() => exportProfile(profile.id)}
           />
         )}
         empty={

@@ -83,7 +83,8 @@ export class Database {
       [STRAY_FILES_KEY, JSON.stringify(strayAfterwards)],
     ]);
     this.strayFiles = strayAfterwards;
-    for (const save of saves) save.publish();
+    // A listener that throws must not leave the other collections behind what is stored.
+    await Promise.all(saves.map(async (save) => save.publish()));
   }
 
   private async saveCopies(): Promise<void> {

@@ -1,6 +1,6 @@
 import { rematch } from '../flashAgain';
 import { searchHistory } from '../historySearch';
-import { recordError, writeSummary } from '../recordDisplay';
+import { recordError, recordTitle, writeSummary } from '../recordDisplay';
 
 const record = {
   deviceName: 'CP2102',
@@ -36,6 +36,16 @@ test.each([
   [{ bytesSkipped: 65_536 }, 'All 64 KiB already matched'],
 ])('the summary of %j', (figures, summary) => {
   expect(writeSummary({ ...record, ...figures })).toBe(summary);
+});
+
+test('a flash is named by its app, not its bootloader or a larger filesystem', () => {
+  const entries = [
+    { firmwareName: 'littlefs.bin', offset: 0x290000, sizeBytes: 0x160000 },
+    { firmwareName: 'bootloader.bin', offset: 0x1000, sizeBytes: 0x5000 },
+    { firmwareName: 'boot_app0.bin', offset: 0xe000, sizeBytes: 0x2000 },
+    { firmwareName: 'sketch.bin', offset: 0x10000, sizeBytes: 0x1000 },
+  ];
+  expect(recordTitle({ entries })).toBe('sketch.bin');
 });
 
 test('an error code that this release does not know keeps its message', () => {
