@@ -17,6 +17,9 @@ const LAYOUT_NAME = /^bootpin\.json$|flasher_args|manifest.*\.json$|\.mt\.json$|
 const TEXT_NAME =
   /^[^.]+$|\.(json|args|cfg|conf(ig)?|sh|bash|command|bat|cmd|ps1|mk|py|md|markdown|rst|adoc|txt|log|csv|ini|ya?ml)$/i;
 
+/** JSON copied from a chat or a web page comes behind a code fence or a comment. */
+const JSON_OPENING = /^((```|\/\/|\/\*).{0,200}[\r\n]\s{0,20}){0,5}\{/;
+
 export interface LayoutText {
   path: string;
   recipes: JobRecipe[];
@@ -31,7 +34,7 @@ export function isLayoutFile({ isProse, recipes }: LayoutText): boolean {
 /** What a text says about flashing, whatever its file is called. */
 export function readLayoutText(path: string, text: string): LayoutText {
   const trimmed = text.trim();
-  const json = trimmed.startsWith('{') ? parseJson(trimmed) : undefined;
+  const json = JSON_OPENING.test(trimmed) ? parseJson(trimmed) : undefined;
   const job = readJobFile(json?.value);
   if (job) return { path, recipes: [job], isProse: false };
 
@@ -55,7 +58,7 @@ export function readLayoutText(path: string, text: string): LayoutText {
 
 function parseJson(text: string): { value?: unknown; fault?: string } {
   try {
-    return { value: JSON.parse(text) };
+    return { value: JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1)) };
   } catch (error) {
     return { fault: (error as Error).message };
   }

@@ -1,6 +1,6 @@
 // The build that React Native gets, named so that Node and the browser run the same one.
 import { Reader, ZipReader, type Entry } from '@zip.js/zip.js/index-native.cjs';
-import { Inflate } from 'fflate';
+import { Inflate, strFromU8 } from 'fflate';
 
 import { KIB, viewOf } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
@@ -41,6 +41,7 @@ export async function listZip(file: Readable, pause: Pause): Promise<Member[]> {
   let unpackedBytes = 0;
   let entryCount = 0;
   const entries = new ZipReader(new RangeReader(file)).getEntriesGenerator({
+    decodeText: asUtf8,
     onprogress: async (_done, total) => void (entryCount = total),
   });
   try {
@@ -67,6 +68,12 @@ export async function listZip(file: Readable, pause: Pause): Promise<Member[]> {
     refuseDamaged(file.name);
   }
   return members;
+}
+
+/** macOS writes UTF-8 names without saying so. Anything else is left to zip.js. */
+function asUtf8(name: Uint8Array): string | undefined {
+  const text = strFromU8(name);
+  return text.includes('\ufffd') ? undefined : text;
 }
 
 function refuseCrowded(file: Readable): never {

@@ -13,13 +13,9 @@ import {
   profileHandover,
   type Handover,
 } from '@/storage/importing/exportJob';
-import {
-  importCommand,
-  importFiles,
-  type Outcome,
-  type SavedJob,
-} from '@/storage/importing/importFlow';
+import { importCommand, importFiles, type Outcome } from '@/storage/importing/importFlow';
 import type { AddedFiles } from '@/storage/importing/plainFiles';
+import type { SavedJob } from '@/storage/importing/reviewFlow';
 import type { Firmware } from '@/storage/schemas';
 
 import { useImportDeps } from './useImportDeps';

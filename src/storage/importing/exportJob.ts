@@ -23,6 +23,8 @@ import type { ImportDeps } from './deps';
 import { checkTotalSize } from './loadFile';
 
 const PACK_STEP_BYTES = 32 * KIB;
+/** `unzip` garbles accents in the names of entries marked as made on MS-DOS, the default. */
+const UNIX_FILE = { os: 3, attrs: 0o644 << 16 };
 
 /** A layout or profile with its Library items looked up. */
 export interface Handover extends Pick<JobFile, 'name' | 'options' | 'profile'> {
@@ -152,7 +154,7 @@ async function pack(files: ReadonlyMap<string, Uint8Array>, pause: Pause): Promi
     chunks.push(chunk);
   });
   for (const [path, bytes] of files) {
-    const entry = new ZipDeflate(path, { level: 1 });
+    const entry = Object.assign(new ZipDeflate(path, { level: 1 }), UNIX_FILE);
     zip.add(entry);
     for (let at = 0; at < bytes.length; at += PACK_STEP_BYTES) {
       await pause();

@@ -37,7 +37,7 @@ test('unpacks stored, deflated, streamed and ZIP64 archives, gzip, and a ZIP in 
   const zips = [
     zip,
     zipOf({ 'é.bin': image }, { level: 0 }),
-    await streamedZip({ zip64: true }),
+    await streamedZip({ zip64: true, useUnicodeFileNames: false }),
     zipOf({ 'inner.zip': zip }),
   ];
   for (const bytes of zips) expect(await unpack('download', bytes)).toEqual([['é.bin', true]]);

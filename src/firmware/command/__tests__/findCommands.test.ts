@@ -49,6 +49,7 @@ test.each([
   ],
   ['a merge', 'esptool merge_bin -o all.bin --fill-flash-size 4MB 0x1000 boot.bin 0x10000 app.bin'],
   ['a diff', 'esptool write-flash 0x1000 boot.bin 0x10000 app.bin --diff-with skip old.bin'],
+  ['fenced JSON', '```json\n{"flash_files":{"0x10000":"app.bin","0x1000":"boot.bin"}}\n```'],
   ['colours', '\x1b[1;32mesptool write_flash 0x1000 boot.bin 0x10000 app.bin\x1b[0m'],
   [
     'two steps',
