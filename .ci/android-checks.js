@@ -17,7 +17,7 @@ const appManifest = (variant) =>
   Manifest.readAndroidManifestAsync(manifestPath(path.join(ANDROID_DIR, 'app'), variant));
 
 const exported = JSON.parse(readText(BUNDLE_DIR, 'metadata.json')).fileMetadata.android;
-const { sources } = JSON.parse(readText(BUNDLE_DIR, `${exported.bundle}.map`));
+const { sources, sourcesContent } = JSON.parse(readText(BUNDLE_DIR, `${exported.bundle}.map`));
 const linked = JSON.parse(readText(LINKED_JSON)).modules.flatMap((module) => module.projects);
 
 test('the bundle starts from the real entry and holds nothing from dev/ or the tests', () => {
@@ -30,12 +30,18 @@ test('the bundle starts from the real entry and holds nothing from dev/ or the t
 });
 
 test('the bundle takes the stubs from esptool-js, and none of its code', () => {
-  const taken = sources.filter((source) => source.includes('/esptool-js/'));
+  // JSON leaves no trace in a source map, so whatever the map names is code.
   assert.deepEqual(
-    taken.filter((source) => !source.endsWith('.json')),
+    sources.filter((source) => source.includes('/esptool-js/')),
     [],
   );
-  assert.notEqual(taken.length, 0);
+  const stub = require('esptool-js/lib/targets/stub_flasher/esp32.json');
+  assert.ok(readText(BUNDLE_DIR, exported.bundle).includes(stub.text));
+});
+
+test('the bundle holds the styles that NativeWind compiled', () => {
+  const styles = sources.findIndex((source) => source.includes('css-interop/.cache/android'));
+  assert.match(sourcesContent[styles], /bg-card/);
 });
 
 test('every sample firmware ships', () => {

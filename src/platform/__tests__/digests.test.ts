@@ -1,10 +1,6 @@
 import { md5, sha256 } from '../digests';
 
-// Only the native half is replaced, so the algorithm names and lengths are expo-crypto's own.
-jest.mock('expo-crypto/build/ExpoCrypto', () => ({
-  digest: (algorithm, output, data) =>
-    output.set(jest.requireActual('node:crypto').createHash(algorithm).update(data).digest()),
-}));
+jest.mock('expo-crypto/build/ExpoCrypto', () => jest.requireActual('./nativeCrypto'));
 
 const abc = new TextEncoder().encode('--abc--').subarray(2, 5);
 
