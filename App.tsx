@@ -30,7 +30,7 @@ export function App({ services }: AppProps): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
-      <View aria-hidden={launching} className="flex-1 bg-ground">
+      <View aria-hidden={launching} collapsable={false} className="flex-1 bg-ground">
         {runtime && fontsSettled && (
           <RuntimeContext value={runtime}>
             <AppNavigation />

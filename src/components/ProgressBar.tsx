@@ -5,6 +5,7 @@ import { formatDuration, formatSize } from '@/base/format';
 import type { Progress } from '@/flashing/progress';
 
 import { RowGroup } from './Card';
+import { LiveRegion } from './LiveRegion';
 import { Typography } from './Typography';
 import { ValueRow } from './ValueRow';
 
@@ -20,12 +21,13 @@ export function ProgressBar({ label, done, total }: ProgressBarProps): ReactElem
   return (
     <View className="gap-3">
       <View className="flex-row items-end justify-between gap-3">
-        <Typography aria-live="polite" variant="heading" className="shrink">
-          {label}
-        </Typography>
+        <LiveRegion className="shrink">
+          <Typography variant="heading">{label}</Typography>
+        </LiveRegion>
         <Typography variant="title">{percent}%</Typography>
       </View>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}
@@ -47,7 +49,10 @@ export function TransferRows({ progress }: TransferRowsProps): ReactElement {
   const { bytesWritten, totalBytes, bytesPerSecond, secondsLeft } = progress;
   return (
     <RowGroup>
-      <ValueRow label="Bytes" value={`${formatSize(bytesWritten)} of ${formatSize(totalBytes)}`} />
+      <ValueRow
+        label="Bytes"
+        value={totalBytes > 0 ? `${formatSize(bytesWritten)} of ${formatSize(totalBytes)}` : '–'}
+      />
       <ValueRow
         label="Throughput"
         value={bytesPerSecond > 0 ? `${formatSize(bytesPerSecond)}/s` : '–'}

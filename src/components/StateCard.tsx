@@ -5,6 +5,7 @@ import { toneSurfaces, type StateTone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { Typography } from './Typography';
 
 export const toneIcons: Record<StateTone, IconName> = {
@@ -36,7 +37,7 @@ export function StateCard({
   children,
 }: StateCardProps): ReactElement {
   return (
-    <View aria-live="polite" className={`gap-2 rounded-md border p-3 ${toneSurfaces[tone]}`}>
+    <LiveRegion className={`gap-2 rounded-md border p-3 ${toneSurfaces[tone]}`}>
       <View className="flex-row items-start gap-2">
         <Icon name={icon ?? toneIcons[tone]} tone={tone} busy={busy} />
         <Typography variant="label" tone={tone} className="flex-1">
@@ -50,6 +51,6 @@ export function StateCard({
       </View>
       {text ? <Typography tone="soft">{text}</Typography> : null}
       {children}
-    </View>
+    </LiveRegion>
   );
 }

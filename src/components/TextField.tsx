@@ -1,11 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { textStyles, Typography } from './Typography';
+
+/** Android shows no keyboard for a field that takes focus before its sheet's window has. */
+const FOCUS_DELAY_MS = 150;
 
 interface InputBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -22,11 +26,20 @@ export function InputBox({
   error,
   icon,
   trailing,
+  autoFocus,
   onFocus,
   onBlur,
   ...input
 }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => box.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   const restingBorder = focused ? 'border-silver' : 'border-line';
   return (
     <View
@@ -34,6 +47,7 @@ export function InputBox({
     >
       {icon && <Icon name={icon} tone="muted" size={18} />}
       <TextInput
+        ref={box}
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
@@ -74,14 +88,11 @@ export function TextField({ hint, ...box }: TextFieldProps): ReactElement {
       </Typography>
       <InputBox {...box} />
       {message ? (
-        <Typography
-          aria-live="polite"
-          variant="caption"
-          tone={box.error ? 'bad' : 'muted'}
-          className="px-1"
-        >
-          {message}
-        </Typography>
+        <LiveRegion>
+          <Typography variant="caption" tone={box.error ? 'bad' : 'muted'} className="px-1">
+            {message}
+          </Typography>
+        </LiveRegion>
       ) : null}
     </View>
   );

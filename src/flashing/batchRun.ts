@@ -2,15 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ChipInfo } from '@/esp/identify';
 import type { FlashRecord } from '@/storage/schemas';
-import type { AttachedDevice, PortState } from '@/usb/portOwner';
+import type { PortState } from '@/usb/portOwner';
 
 import type { FlashDeps } from './deps';
 import type { FlashJob } from './job';
 import { isRunning, type FlashSession } from './session';
-
-/** A native-USB board that drops this soon after a job was restarted by it, not unplugged. */
-const RESET_DROP_MS = 500;
-const RESET_RETURN_MS = 5000;
 
 export interface BatchState {
   armed: boolean;
@@ -20,25 +16,16 @@ export interface BatchState {
   repeat: FlashRecord | null;
 }
 
-function missingFrom(
-  devices: PortState['devices'],
-  others: PortState['devices'],
-): AttachedDevice | undefined {
-  return devices.find(({ id, bridge }) => bridge && !others.some((other) => other.id === id));
-}
-
 /** Repeats the job that just succeeded on each board that is plugged in next. */
 export class BatchRun {
   readonly store = createStore<BatchState>(() => ({ armed: false, results: [], repeat: null }));
 
   private job: FlashJob | null = null;
   private cleanUps: (() => void)[] = [];
-  private endedAt = -Infinity;
-  private returnDueBy = -Infinity;
 
   constructor(
     private readonly session: FlashSession,
-    private readonly deps: Pick<FlashDeps, 'port' | 'clock' | 'stayAwake'>,
+    private readonly deps: Pick<FlashDeps, 'port' | 'stayAwake'>,
   ) {}
 
   arm(): void {
@@ -64,12 +51,9 @@ export class BatchRun {
   async flash(usbId: string): Promise<void> {
     if (!this.job || isRunning(this.session.store.getState().state)) return;
     this.store.setState({ repeat: null });
-    this.endedAt = Infinity;
     const record = await this.session.start(usbId, this.job, {
       skipBoard: (chip) => this.recognise(chip),
     });
-    this.endedAt = this.deps.clock.now();
-    if (record?.errorCode === 'USB_DETACHED') this.returnDueBy = -Infinity;
     if (record) this.tally(record);
   }
 
@@ -94,16 +78,9 @@ export class BatchRun {
   }
 
   private onDevicesChanged({ devices }: PortState, before: PortState): void {
-    const now = this.deps.clock.now();
-    const gone = missingFrom(before.devices, devices);
-    if (gone && gone.bridge?.link !== 'uart' && now < this.endedAt + RESET_DROP_MS) {
-      this.returnDueBy = now + RESET_RETURN_MS;
-    }
-
-    const arrived = missingFrom(devices, before.devices);
-    if (!arrived) return;
-    // Identifying a board that is only back from that restart would restart it again, for ever.
-    if (now > this.returnDueBy) void this.flash(arrived.id);
-    this.returnDueBy = -Infinity;
+    const arrived = devices.find(
+      ({ id, bridge }) => bridge && !before.devices.some((device) => device.id === id),
+    );
+    if (arrived) void this.flash(arrived.id);
   }
 }

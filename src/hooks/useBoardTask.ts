@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { toBootpinError, type BootpinError } from '@/base/errors';
 import { identifyBoard, type ToolHooks } from '@/flashing/boardTools';
+import type { KnownBoard } from '@/flashing/knownBoards';
 import type { Progress } from '@/flashing/progress';
 
 import { useRuntime } from './useRuntime';
@@ -16,8 +17,8 @@ interface TaskState {
 export interface BoardTask extends TaskState {
   /** Resolves with null if the work failed or was cancelled, or if other work is running. */
   run<Result>(work: (hooks: ToolHooks) => Promise<Result>): Promise<Result | null>;
-  /** Reads the chip and its layout into `knownBoards`. Gives the USB id, which a reset can change. */
-  identify(usbId: string): Promise<string | null>;
+  /** Reads the chip and its layout into `knownBoards`. */
+  identify(usbId: string): Promise<KnownBoard | null>;
   cancel(): void;
 }
 
@@ -55,9 +56,9 @@ export function useBoardTask(): BoardTask {
 
   const identify: BoardTask['identify'] = (usbId) =>
     run(async (hooks) => {
-      const { deviceId, chip, layout } = await identifyBoard(flashDeps, usbId, hooks);
-      knownBoards.setState({ [deviceId]: { chip, layout } });
-      return deviceId;
+      const board = await identifyBoard(flashDeps, usbId, hooks);
+      knownBoards.setState({ [usbId]: board });
+      return board;
     });
 
   return { ...state, run, identify, cancel: () => current.current?.abort() };

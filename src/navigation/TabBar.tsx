@@ -15,7 +15,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className="border-t-hairline border-line bg-raised"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View role="tablist" className={`${COLUMN} flex-row`}>
+      <View role="tablist" collapsable={false} className={`${COLUMN} flex-row`}>
         {state.routes.map((route, index) => {
           const { root, icon, activeIcon } = TABS[index];
           const active = index === state.index;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { LiveRegion } from '@/components/LiveRegion';
 import { Typography } from '@/components/Typography';
 
 import { dialogStore } from './dialogs';
@@ -23,9 +24,8 @@ export function DialogHost(): ReactElement {
 
   return (
     <>
-      <View
+      <LiveRegion
         role="status"
-        aria-live="polite"
         className="absolute inset-x-4 items-center"
         style={{ top: top + 8, pointerEvents: 'none' }}
       >
@@ -36,7 +36,7 @@ export function DialogHost(): ReactElement {
             </Typography>
           </View>
         )}
-      </View>
+      </LiveRegion>
       {questions.length > 0 && <QuestionSheet key={questions[0].id} question={questions[0]} />}
     </>
   );

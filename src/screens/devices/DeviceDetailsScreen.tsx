@@ -25,11 +25,6 @@ export function DeviceDetailsScreen({ route }: RouteProps<'DeviceDetails'>): Rea
   const { device, known, saved } = useBoard(usbId);
   const task = useBoardTask();
 
-  const identify = async (): Promise<void> => {
-    const currentId = await task.identify(usbId);
-    if (currentId) nav.setParams({ usbId: currentId });
-  };
-
   return (
     <Screen
       title="Device Details"
@@ -42,7 +37,7 @@ export function DeviceDetailsScreen({ route }: RouteProps<'DeviceDetails'>): Rea
             label="Identify chip"
             busy={task.running}
             disabled={device.state === 'busy'}
-            onPress={identify}
+            onPress={() => task.identify(usbId)}
           />
         )
       }

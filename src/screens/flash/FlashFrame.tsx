@@ -43,7 +43,12 @@ function ViewSwitch(): ReactElement {
   const { drafts } = useRuntime();
   const current = useStore(drafts, ({ view }) => view);
   return (
-    <View role="radiogroup" aria-label="Way to flash" className="flex-row rounded-lg bg-card">
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label="Way to flash"
+      className="flex-row rounded-lg bg-card"
+    >
       {VIEWS.map(({ view, label }) => (
         <Touchable
           key={view}

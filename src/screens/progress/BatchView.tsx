@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { RowGroup } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { LiveRegion } from '@/components/LiveRegion';
 import { Section } from '@/components/Section';
 import { toneIcons } from '@/components/StateCard';
 import { Typography } from '@/components/Typography';
@@ -25,10 +26,7 @@ export function BatchVerdict({ batch, record }: BatchVerdictProps): ReactElement
     : RESULT_BADGES[record.result];
   const place = batch.results.findIndex(({ id }) => id === record.id) + 1;
   return (
-    <View
-      aria-live="assertive"
-      className={`items-center gap-2 rounded-xl border px-3 py-5 ${toneSurfaces[tone]}`}
-    >
+    <LiveRegion className={`items-center gap-2 rounded-xl border px-3 py-5 ${toneSurfaces[tone]}`}>
       <Icon name={toneIcons[tone]} tone={tone} size={80} />
       <Typography variant="banner" tone={tone} className="text-center">
         {label}
@@ -42,7 +40,7 @@ export function BatchVerdict({ batch, record }: BatchVerdictProps): ReactElement
       <Typography tone="soft" className="mt-2 text-center">
         {batch.armed ? 'Plug in the next board.' : 'This run has ended.'}
       </Typography>
-    </View>
+    </LiveRegion>
   );
 }
 

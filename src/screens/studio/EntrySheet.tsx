@@ -6,6 +6,7 @@ import { AddressField } from '@/components/AddressField';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { LiveRegion } from '@/components/LiveRegion';
 import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { parseAddress } from '@/firmware/address';
@@ -73,9 +74,11 @@ export function EntrySheet({ firmware, entryId, onClose }: EntrySheetProps): Rea
       />
       {entry && entries.length > 1 && (
         <Card className="flex-row items-center pl-4">
-          <Typography aria-live="polite" tone="muted" className="flex-1">
-            Position {index + 1} of {entries.length}
-          </Typography>
+          <LiveRegion className="flex-1">
+            <Typography tone="muted">
+              Position {index + 1} of {entries.length}
+            </Typography>
+          </LiveRegion>
           <IconButton
             icon="arrow-up"
             label="Move up"

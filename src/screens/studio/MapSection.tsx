@@ -27,7 +27,7 @@ export function MapSection({ plan }: MapSectionProps): ReactElement {
       label="Partition map"
       note={
         flashSizeBytes === null
-          ? `Drawn for ${formatSize(mapSizeBytes)} until the chip is identified.`
+          ? `Size not known yet: drawn for ${formatSize(mapSizeBytes)}.`
           : undefined
       }
     >
