@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { GUTTER } from '@/theme';
 
@@ -28,14 +27,13 @@ export function CardList<Item extends { id: string }>({
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View className="px-4 pb-2">{renderItem(item)}</View>}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // New items arrive at the top and must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
     />
   );
 }
