@@ -84,7 +84,7 @@ export function DevPanel({ workbench, actions }: DevPanelProps): ReactElement {
         </RowGroup>
       </Section>
       <Section label="Once, during the next write">
-        <PillRow actions={mishapsDuringFlash(workbench)} disabled={isOff} />
+        <PillRow actions={mishapsDuringFlash(workbench, state.armed)} disabled={isOff} />
       </Section>
       <Section label="Make the firmware" note="RESET ends a hang or a flood.">
         <PillRow actions={firmwareMishaps(workbench)} disabled={mode !== 'firmware'} />

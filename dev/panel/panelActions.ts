@@ -10,16 +10,18 @@ export const FAULT_SWITCHES: readonly { name: keyof Switches; label: string; det
   { name: 'stubHangs', label: 'Stub hangs', detail: 'Leaves only the ROM to flash with' },
 ];
 
-export function mishapsDuringFlash(workbench: Workbench): PanelAction[] {
-  const whileWriting = (label: string, mishap: () => void): PanelAction => ({
-    label,
-    onPress: () => workbench.board.faults.after(1, 'bytesWritten', mishap),
-  });
+export function mishapsDuringFlash(workbench: Workbench, armed: readonly string[]): PanelAction[] {
+  const whileWriting = (label: string, mishap: () => void, afterBytes = 1): PanelAction => {
+    const selected = armed.includes(label);
+    const onPress = (): void =>
+      selected ? workbench.disarm(label) : workbench.arm(label, afterBytes, mishap);
+    return { label, selected, onPress };
+  };
   const glitch = (kind: 'lose' | 'corrupt'): void =>
     workbench.board.faults.glitch({ direction: 'toBoard', kind, afterBytes: 12 });
   return [
     whileWriting('Pull the cable', () => workbench.unplug()),
-    { label: 'Pull it at 256 KiB', onPress: () => workbench.unplugAfter(256 * KIB) },
+    whileWriting('Pull it at 256 KiB', () => workbench.unplug(), 256 * KIB),
     whileWriting('Lose power', () => workbench.board.brownOut()),
     whileWriting('Lose a byte', () => glitch('lose')),
     whileWriting('Corrupt a byte', () => glitch('corrupt')),

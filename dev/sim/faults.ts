@@ -1,5 +1,7 @@
 import { concatBytes } from '@/base/bytes';
 
+const OPCODE_POSITION = 2;
+
 export type Direction = 'toBoard' | 'toHost';
 export type GlitchKind = 'lose' | 'double' | 'corrupt';
 
@@ -15,6 +17,8 @@ interface Glitch {
   length: number;
   /** The bits that `corrupt` flips. On an even length, the protocol's XOR checksum misses it. */
   mask: number;
+  /** Waits for a command with one of these opcodes. */
+  opcodes?: readonly number[];
 }
 
 function applyGlitch(bytes: Uint8Array, { kind, afterBytes, length, mask }: Glitch): Uint8Array {
@@ -76,6 +80,7 @@ export class Faults {
   disturb(direction: Direction, bytes: Uint8Array): Uint8Array {
     let result = bytes;
     for (const glitch of this.glitches.filter((waiting) => waiting.direction === direction)) {
+      if (glitch.opcodes?.includes(bytes[OPCODE_POSITION]) === false) continue;
       if (glitch.afterBytes >= result.length) {
         glitch.afterBytes -= result.length;
       } else {

@@ -28,6 +28,8 @@ export interface WorkbenchState extends Switches {
   plugged: boolean;
   mac: string | null;
   mode: BoardMode;
+  /** The names of mishaps that have yet to strike. */
+  armed: readonly string[];
 }
 
 /** One USB socket and the boards that go into it: what the dev panel and Chromium tests drive. */
@@ -39,6 +41,7 @@ export class Workbench {
     plugged: false,
     mac: null,
     mode: 'off',
+    armed: [],
   }));
 
   private device: Pluggable | null = null;
@@ -60,7 +63,11 @@ export class Workbench {
       preset === NO_SERIAL_PRESET ? new SimGadget() : this.makeBoard(preset, overrides);
     this.unplug();
     this.device = device;
-    this.store.setState({ preset, mac: device instanceof SimBoard ? device.identity.mac : null });
+    this.store.setState({
+      preset,
+      armed: [],
+      mac: device instanceof SimBoard ? device.identity.mac : null,
+    });
     const { holdBoot, weakCable, writeProtect, stubHangs } = this.store.getState();
     this.set({ holdBoot, weakCable, writeProtect, stubHangs });
     return this.replug();
@@ -98,14 +105,22 @@ export class Workbench {
     this.set({ holdBoot: false });
   }
 
-  /** Pulls the cable once this many more bytes have gone into the flash. */
-  unplugAfter(bytesWritten: number): void {
-    this.board.faults.after(bytesWritten, 'bytesWritten', () => this.unplug());
+  /** Runs `mishap` once this many more bytes have gone into this board's flash. */
+  arm(name: string, bytesWritten: number, mishap: () => void): void {
+    this.store.setState(({ armed }) => ({ armed: [...armed, name] }));
+    this.board.faults.after(bytesWritten, 'bytesWritten', () => {
+      if (!this.store.getState().armed.includes(name)) return;
+      this.disarm(name);
+      mishap();
+    });
   }
 
-  brownOutAfter(bytesWritten: number): void {
-    const { board } = this;
-    board.faults.after(bytesWritten, 'bytesWritten', () => board.brownOut());
+  disarm(name: string): void {
+    this.store.setState(({ armed }) => ({ armed: armed.filter((other) => other !== name) }));
+  }
+
+  unplugAfter(bytesWritten: number): void {
+    this.arm('unplug', bytesWritten, () => this.unplug());
   }
 
   private makeBoard(preset: string, overrides: Partial<BoardOptions>): SimBoard {

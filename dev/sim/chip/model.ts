@@ -64,6 +64,8 @@ export interface RomTraits {
   keepsSyncValue: boolean;
   acksDataWithoutBegin?: boolean;
   overErases?: boolean;
+  /** A stream's last write is the whole inflate buffer, stale bytes and all. */
+  overWrites?: boolean;
   /** The crystal that the ROM works out baud rates from, if it can differ from the real one. */
   assumedCrystalMHz?: (crystalMHz: number) => number;
 }

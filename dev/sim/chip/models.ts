@@ -42,6 +42,7 @@ const ESP32: ChipModel = {
     loadFault: '',
     farewell: 'flash read err, 631\r\nFalling back to built-in command interpreter.\r\n',
     lastOpcode: 0x13,
+    overWrites: true,
     beginWords: 4,
     assumedCrystalMHz: (crystalMHz) => crystalMHz * ESP32_CLOCK_DRIFT,
   }),

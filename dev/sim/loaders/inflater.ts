@@ -1,10 +1,9 @@
-// pako, because the engine compresses with fflate and the two should check each other.
 import { Inflate } from 'pako';
 
 import { KIB } from '@/base/bytes';
 
 /** Both loaders inflate into a buffer of this size, and write it when full or at the end. */
-const WINDOW_SIZE = 32 * KIB;
+export const WINDOW_SIZE = 32 * KIB;
 
 export class Inflater {
   state: 'open' | 'finished' | 'failed' = 'open';

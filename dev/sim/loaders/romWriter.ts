@@ -3,7 +3,7 @@ import { alignDown, alignUp, MIB, SECTOR_SIZE } from '@/base/bytes';
 import type { Program } from '../chip/cpu';
 import type { Machine } from '../chip/machine';
 import { BLOCK_SIZE } from '../chip/norFlash';
-import { Inflater } from './inflater';
+import { Inflater, WINDOW_SIZE } from './inflater';
 import { DATA_HEADER_SIZE, OP, type Request } from './protocol';
 
 export const ROM_STATUS = {
@@ -26,6 +26,7 @@ export class RomWriter {
   private run = { address: 0, blockSize: 0, blockCount: 0, nextBlock: 0 };
   private inflater: Inflater | null = null;
   private spoilt = false;
+  private readonly inflateBuffer = new Uint8Array(WINDOW_SIZE);
 
   constructor(private readonly machine: Machine) {
     const takesParams = machine.model.rom.lastOpcode >= OP.SPI_SET_PARAMS;
@@ -85,10 +86,15 @@ export class RomWriter {
     const endsEarly = block.length < this.run.blockSize || this.inflater.state === 'finished';
     if (endsEarly && !this.hasEveryBlock) this.spoilt = true;
 
+    const { overWrites } = this.machine.model.rom;
+    const endsOnBorder =
+      this.inflater.state === 'finished' && windows.every(({ length }) => length === WINDOW_SIZE);
+    if (overWrites && endsOnBorder) windows.push(new Uint8Array(0));
     for (const window of windows) {
-      const wholeWords = new Uint8Array(alignUp(window.length, 4));
-      if (!this.spoilt) wholeWords.set(window);
-      yield* this.program(wholeWords);
+      if (!this.spoilt) this.inflateBuffer.set(window);
+      yield* this.program(
+        this.inflateBuffer.subarray(0, overWrites ? WINDOW_SIZE : alignUp(window.length, 4)),
+      );
     }
     return this.inflater.state === 'failed' ? ROM_STATUS.INFLATE_FAILED : ROM_STATUS.OK;
   }

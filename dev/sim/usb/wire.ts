@@ -14,6 +14,9 @@ const BURST_SIZE = 64;
 /** How far apart two UARTs' rates may be. */
 const BAUD_TOLERANCE = 0.03;
 
+/** A chip's rate can be a little off the one that it was asked for. */
+const CABLE_MARGIN = 1.1;
+
 /** What a UART makes of 8N1 bytes when it samples them at another rate. */
 function resample(bytes: Uint8Array, sentBaud: number, readBaud: number): Uint8Array {
   const bitWidth = sentBaud / readBaud;
@@ -127,7 +130,7 @@ export class Wire extends Emitter<Record<Direction, Uint8Array>> {
   private carry(direction: Direction, sent: Uint8Array, baud: number): Uint8Array {
     const bytes = this.faults.disturb(direction, new Uint8Array(sent));
     const { maxBaud, damageInterval } = this.faults;
-    if (this.isNativeUsb || baud <= maxBaud * (1 + BAUD_TOLERANCE)) return bytes;
+    if (this.isNativeUsb || baud <= maxBaud * CABLE_MARGIN) return bytes;
 
     const since = this.bytesSinceDamage[direction] % damageInterval;
     for (let i = damageInterval - 1 - since; i < bytes.length; i += damageInterval) {
