@@ -14,9 +14,10 @@ export type LineTest = (line: Line) => boolean;
 /** Null if the filter lets everything through. */
 export function lineTestFor(filter: LineFilter | null): LineTest | null {
   if (!filter) return null;
-  const needle = filter.text.trim().toLowerCase();
+  const needle = filter.text.trim();
   if (needle === '' && filter.level === BLANK_FILTER.level) return null;
   const levels = LEVELS.slice(0, LEVELS.indexOf(filter.level) + 1);
-  return (line) =>
-    levels.includes(line.level) && (needle === '' || line.text.toLowerCase().includes(needle));
+  // Escaped, so it is still plain text; a pattern spares making a lower-case copy of each line.
+  const pattern = new RegExp(needle.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i');
+  return (line) => levels.includes(line.level) && pattern.test(line.text);
 }

@@ -155,7 +155,10 @@ export class SerialConsole {
       if (status !== before.status && this.device) this.markGap(GAP_NOTES[status]);
     } else if (before.status !== 'console' || now.deviceId !== before.deviceId) {
       this.device = now.devices.find(({ id }) => id === now.deviceId) ?? null;
-      if (before.status !== 'reconnecting') this.doctor.startOver();
+      if (before.status !== 'reconnecting') {
+        this.doctor.startOver();
+        this.log.follow();
+      }
       this.markGap(`Connected at ${consoleBaud} baud`);
       this.doctor.listenAt(consoleBaud);
     } else if (consoleBaud !== before.consoleBaud) {

@@ -43,30 +43,36 @@ export function LiveOutput({
   const { lines, paused, linesSincePause, hasOutput } = useStateWhileInFront(log);
   const list = useRef<FlatList<Line>>(null);
   const scrolledAway = useRef(false);
-  const pausedByScroll = useRef(false);
+  // A pause made by scrolling or selecting ends with it. One made by the button does not.
+  const pausedInPassing = useRef(false);
   const tailLength = linesToFill(lines, useWindowDimensions());
   const { pick, holds, clear, active: selecting } = selection;
 
   useEffect(() => {
     if (paused) return;
-    pausedByScroll.current = false;
+    pausedInPassing.current = false;
     list.current?.scrollToOffset({ offset: 0, animated: false });
     clear();
   }, [paused, clear]);
 
+  useEffect(() => {
+    if (!selecting && pausedInPassing.current && !scrolledAway.current) log.follow();
+  }, [selecting, log]);
+
+  const pauseInPassing = (): void => {
+    if (paused) return;
+    pausedInPassing.current = true;
+    log.pause();
+  };
   const followScroll = (distance: number): void => {
     const away = distance > FOLLOW_DISTANCE;
     if (away === scrolledAway.current) return;
     scrolledAway.current = away;
-    if (away && !paused) {
-      pausedByScroll.current = true;
-      log.pause();
-    } else if (!away && pausedByScroll.current && !selecting) {
-      log.follow();
-    }
+    if (away) pauseInPassing();
+    else if (pausedInPassing.current && !selecting) log.follow();
   };
   const pickLine = (id: number): void => {
-    log.pause();
+    pauseInPassing();
     pick(id);
   };
   const row = (line: Line): ReactElement => (
@@ -89,10 +95,12 @@ export function LiveOutput({
         aria-label="Output"
         tabIndex={0}
         data={toBlocks(lines, tailLength, paused ? lines.length : tailLength)}
-        renderItem={({ item }) => <>{item.map(row)}</>}
+        renderItem={({ item }) => <View>{item.map(row)}</View>}
         contentContainerStyle={FILL_FROM_TOP}
         onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
+        // Android's clipping blanks the rows of a flipped list.
+        removeClippedSubviews={false}
         windowSize={7}
         initialNumToRender={1}
         maxToRenderPerBatch={2}

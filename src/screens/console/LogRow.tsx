@@ -16,7 +16,7 @@ interface LogRowProps {
   onPick: (id: number) => void;
 }
 
-/** Hundreds are drawn each second, so this is bare `Text` with fixed styles. */
+/** Hundreds are drawn each second, so this is bare `Text`, without the wrapper for class names. */
 export const LogRow = memo(function LogRow({
   line,
   showTime,
@@ -30,17 +30,19 @@ export const LogRow = memo(function LogRow({
     stretches.length === 1 && first.background === null && !first.inverse && !first.underline;
   return (
     <Text
-      testID="log-line"
+      cssInterop={false}
       role="listitem"
       onPress={() => onPick(line.id)}
       style={[styles.row, inkOf(line), uniform && ansiLook(first), selected && styles.selected]}
     >
-      {showTime && line.time !== '' ? <Text style={styles.time}>{`${line.time} `}</Text> : null}
+      {showTime && line.time !== '' ? (
+        <Text cssInterop={false} style={styles.time}>{`${line.time} `}</Text>
+      ) : null}
       {SOURCE_MARKS[line.source] || null}
       {uniform
         ? stretches[0].text
         : stretches.map(({ text, style }, index) => (
-            <Text key={index} style={ansiLook(style)}>
+            <Text key={index} cssInterop={false} style={ansiLook(style)}>
               {text}
             </Text>
           ))}
