@@ -1,16 +1,11 @@
-import { linkFault } from './faults';
-import type { Identity } from './identify';
-import type { Link } from './link';
-import { type Request, request } from './protocol';
-import { type Responder, sync } from './sync';
+import type { Peer } from './identify';
+import { linkFault } from './wire/faults';
+import type { Link } from './wire/link';
+import { type Request, request } from './wire/protocol';
+import { sync } from './wire/sync';
 
 /** The stub spends 10 ms on the switch. Espressif's esp-serial-flasher allows it 25. */
 const SWITCH_MS = 25;
-
-/** The program at the other end of a link, and the chip that it runs on. */
-export interface Peer extends Identity {
-  responder: Responder;
-}
 
 export function baudRequest(link: Link, peer: Peer, baud: number): Request {
   return peer.responder === 'stub'

@@ -2,21 +2,21 @@ import { MIB } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
 import { isNativeUsb } from '@/usb/bridges';
 
-import { changeBaud, type Peer } from './baud';
+import { changeBaud } from './baud';
 import { type BootPrompt, enterDownloadMode, REATTACH_MS } from './downloadMode';
 import { restartBoard, restoreRomBaud } from './farewell';
-import { hasCode } from './faults';
-import { type ChipInfo, type Identity, identify, isSecured } from './identify';
-import { type Link, ROM_BAUD } from './link';
-import type { Loader } from './loader';
+import { type ChipInfo, type Identity, identify, isSecured, type Peer } from './identify';
+import type { Loader } from './loaders/loader';
+import { RomLoader } from './loaders/romLoader';
+import { StubLoader } from './loaders/stubLoader';
 import { Recovery } from './recovery';
-import { Registers } from './registers';
-import { RomLoader } from './romLoader';
 import { attachFlash } from './spiFlash';
-import { StubLoader } from './stubLoader';
 import { startStub } from './stubUpload';
-import { type Responder, sync } from './sync';
 import { quietWatchdogs } from './watchdogs';
+import { hasCode } from './wire/faults';
+import { type Link, ROM_BAUD } from './wire/link';
+import { Registers } from './wire/registers';
+import { type Responder, sync } from './wire/sync';
 
 /** As far as 24-bit flash addresses go. */
 const SMALL_FLASH_LIMIT = 16 * MIB;

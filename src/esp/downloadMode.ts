@@ -1,12 +1,14 @@
 import { BootpinError } from '@/base/errors';
+import { isNativeUsb } from '@/usb/bridges';
 
-import { hasCode } from './faults';
-import { type Link, ROM_BAUD } from './link';
 import { resetIntoDownloadMode } from './reset';
-import { type Responder, sync } from './sync';
+import { hasCode } from './wire/faults';
+import { type Link, ROM_BAUD } from './wire/link';
+import { type Responder, sync } from './wire/sync';
 
 const RESET_ROUNDS = 7;
 const ROUND_GAP_MS = 100;
+const PROMPT_ROUNDS_PER_RESET = 3;
 
 /** How long a native-USB board may stay off the bus after a reset. */
 export const REATTACH_MS = 5000;
@@ -50,8 +52,12 @@ async function awaitBootButton(link: Link, prompt: BootPrompt): Promise<Responde
   const deadline = link.clock.now() + prompt.limitMs;
   prompt.onChange?.(true);
   try {
-    for (let leftMs = prompt.limitMs; leftMs > 0; leftMs = deadline - link.clock.now()) {
-      const responder = await syncAfter(link, leftMs, () => link.drain(ROUND_GAP_MS));
+    for (let round = 1; link.clock.now() < deadline; round++) {
+      // Many boards can be reset but miss the boot pin. On those, holding BOOT is then enough.
+      const resets = !isNativeUsb(link.lease.bridge) && round % PROMPT_ROUNDS_PER_RESET === 0;
+      const responder = await syncAfter(link, deadline - link.clock.now(), () =>
+        resets ? resetIntoDownloadMode(link, 0) : link.drain(ROUND_GAP_MS),
+      );
       if (responder) return responder;
     }
     return null;

@@ -1,10 +1,11 @@
 import { isNativeUsb } from '@/usb/bridges';
 
-import { baudRequest, type Peer } from './baud';
-import { type Link, ROM_BAUD } from './link';
-import { Registers } from './registers';
+import { baudRequest } from './baud';
+import type { Peer } from './identify';
 import { restartSequence } from './reset';
 import { restartByWatchdog } from './watchdogs';
+import { type Link, ROM_BAUD } from './wire/link';
+import { Registers } from './wire/registers';
 
 /** The job's result is settled by now, so a chip that is slow to answer is not waited for. */
 const TIMEOUT_MS = 250;

@@ -1,3 +1,5 @@
+import { bytesToHex } from '@noble/hashes/utils';
+
 import { viewOf } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
 import { formatAddress } from '@/base/format';
@@ -5,12 +7,11 @@ import { formatAddress } from '@/base/format';
 import { type Chip, chipByImageId, chipByMagic } from './chips';
 import type { Security } from './chips/chip';
 import { esp32s2 } from './chips/esp32s2';
-import { linkFault } from './faults';
-import { toHex } from './hex';
-import type { Link } from './link';
-import { type Reply, type Request, request } from './protocol';
-import { confirmed, hasOddParity, Registers } from './registers';
-import type { Responder } from './sync';
+import { linkFault } from './wire/faults';
+import type { Link } from './wire/link';
+import { type Reply, type Request, request } from './wire/protocol';
+import { confirmed, hasOddParity, Registers } from './wire/registers';
+import type { Responder } from './wire/sync';
 
 /** What a board says of itself. Null where the chip cannot or will not tell. */
 export interface ChipInfo {
@@ -31,6 +32,11 @@ export interface Identity {
   info: ChipInfo;
   /** What a baud must be multiplied by for this ROM to arrive at it. */
   romBaudFactor: number;
+}
+
+/** The program at the other end of a link, and the chip that it runs on. */
+export interface Peer extends Identity {
+  responder: Responder;
 }
 
 interface SecurityInfo {
@@ -111,7 +117,7 @@ function askTwice(link: Link, question: Request): Promise<Reply | null> {
     await link.drain(REFUSAL_ECHO_MS);
     return null;
   };
-  return confirmed(ask, (reply) => reply && (toHex(reply.data) || reply.value));
+  return confirmed(ask, (reply) => reply && (bytesToHex(reply.data) || reply.value));
 }
 
 function unknownChip(clue: string): BootpinError {
@@ -120,6 +126,8 @@ function unknownChip(clue: string): BootpinError {
 }
 
 function formatMac(mac: number): string {
-  const bytes = [5, 4, 3, 2, 1, 0].map((place) => Math.floor(mac / 256 ** place) % 256);
-  return toHex(bytes, ':');
+  return mac
+    .toString(16)
+    .padStart(12, '0')
+    .replace(/..(?!$)/g, '$&:');
 }

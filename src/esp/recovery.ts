@@ -1,7 +1,7 @@
 import type { Clock } from '@/base/clock';
 import type { ErrorCode } from '@/base/errors';
 
-import { ROM_BAUD } from './link';
+import { ROM_BAUD } from './wire/link';
 
 const FALLBACK_BAUDS = [921_600, 460_800, 230_400, ROM_BAUD];
 

@@ -1,7 +1,7 @@
 import { type Bridge, isNativeUsb } from '@/usb/bridges';
 import type { LineStep, UsbDevice } from '@/usb/port';
 
-import { type Link, ROM_BAUD } from './link';
+import { type Link, ROM_BAUD } from './wire/link';
 
 // RTS pulls the chip's enable pin low, and DTR its boot pin.
 const released = (waitMs = 0): LineStep => ({ dtr: false, rts: false, waitMs });

@@ -1,12 +1,12 @@
 import { MIB, SECTOR_SIZE } from '@/base/bytes';
 
-import type { Peer } from './baud';
 import type { SpiRegisters } from './chips/chip';
-import { linkFault } from './faults';
-import type { Link } from './link';
-import { request } from './protocol';
+import type { Peer } from './identify';
 import { BLOCK_SIZE, PAGE_SIZE } from './region';
-import { confirmed, Registers } from './registers';
+import { linkFault } from './wire/faults';
+import type { Link } from './wire/link';
+import { request } from './wire/protocol';
+import { confirmed, Registers } from './wire/registers';
 
 const READ_ID = 0x9f;
 const ID_BITS = 24;

@@ -1,10 +1,11 @@
 import { toByteArray } from 'base64-js';
 
-import { changeBaud, type Peer } from './baud';
-import { linkFault } from './faults';
-import { type Link, REPLY_TIMEOUT_MS, ROM_BAUD } from './link';
-import { dataRequest, request } from './protocol';
+import { changeBaud } from './baud';
+import type { Peer } from './identify';
 import { splitRange } from './region';
+import { linkFault } from './wire/faults';
+import { type Link, REPLY_TIMEOUT_MS, ROM_BAUD } from './wire/link';
+import { dataRequest, request } from './wire/protocol';
 
 const RAM_BLOCK_SIZE = 0x1800;
 const USB_OTG_RAM_BLOCK_SIZE = 0x800;
@@ -20,9 +21,10 @@ const HURRIED_TIMEOUT_MS = 300;
  * back, because some stubs set the UART up afresh, at the ROM's baud.
  */
 export async function startStub(link: Link, rom: Peer, uploadBaud: number): Promise<void> {
-  const stub = await rom.chip.stub(rom.info.revision ?? 0);
-
-  await changeBaud(link, rom, uploadBaud);
+  const [stub] = await Promise.all([
+    rom.chip.stub(rom.info.revision ?? 0),
+    changeBaud(link, rom, uploadBaud),
+  ]);
   await writeRam(link, stub.text_start, toByteArray(stub.text));
   await changeBaud(link, rom, ROM_BAUD);
   await writeRam(link, stub.data_start, toByteArray(stub.data));

@@ -1,6 +1,6 @@
 import type { Watchdogs } from './chips/chip';
 import { WATCHDOG_KEY } from './chips/common';
-import type { Registers } from './registers';
+import type { Registers } from './wire/registers';
 
 /** Enabled, with a first stage that resets the whole system. */
 const RESET_SYSTEM = 0xd0000102;

@@ -1,28 +1,34 @@
 import { type ByteRange, endOf, erasedBytes } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
 import type { Connection } from '@/esp/connection';
-import { hasCode } from '@/esp/faults';
 import { type ChipInfo, isSecured } from '@/esp/identify';
 import { blankRegion, rangeBetween, type Region } from '@/esp/region';
+import { hasCode } from '@/esp/wire/faults';
 import { type BoardLayout, readBoardLayout } from '@/firmware/boardLayout';
 
 import type { FlashDeps } from './deps';
 import { requireUsableFlash, requireWithinReach } from './guards';
 import { holdsByMd5 } from './holds';
-import { ProgressMeter } from './progress';
+import { type Progress, ProgressMeter } from './progress';
 import { copyFlashInto, flashReader } from './readFlash';
-import { runTool, type ToolHooks, type ToolResult } from './runTool';
+import { meetBoard, withConnection } from './withConnection';
 import { updateFlash } from './write/updateFlash';
 
-export type { ToolHooks } from './runTool';
+export interface ToolHooks {
+  signal: AbortSignal;
+  onBootPrompt?(needed: boolean): void;
+  onProgress?(progress: Progress): void;
+  /** Leave the stub out where the ROM can do the work. */
+  preferRom?: boolean;
+}
 
-export interface IdentifiedBoard extends ToolResult {
+export interface IdentifiedBoard {
   chip: ChipInfo;
   /** Null if the chip is locked or its flash cannot be read. */
   layout: BoardLayout | null;
 }
 
-export interface Backup extends ToolResult {
+export interface Backup {
   chip: ChipInfo;
   offset: number;
   bytes: Uint8Array;
@@ -71,11 +77,7 @@ export function backUpFlash(
   });
 }
 
-export function eraseBoard(
-  deps: FlashDeps,
-  deviceId: string,
-  hooks: ToolHooks,
-): Promise<ToolResult> {
+export function eraseBoard(deps: FlashDeps, deviceId: string, hooks: ToolHooks): Promise<void> {
   return runTool(deps, deviceId, 'Erasing a board', hooks, async (connection, chip) => {
     const everything = blankRegion(rangeBetween(0, requireUsableFlash(chip)));
     const meter = new ProgressMeter(deps.clock, everything.sizeBytes, hooks.onProgress);
@@ -91,8 +93,22 @@ export function eraseBoard(
       },
       { mayReattach: false },
     );
-    return {};
   });
+}
+
+/** Borrows the port for `tool`, then restarts the board and gives the port back to the console. */
+function runTool<T>(
+  deps: FlashDeps,
+  deviceId: string,
+  activity: string,
+  hooks: ToolHooks,
+  tool: (connection: Connection, chip: ChipInfo) => Promise<T>,
+): Promise<T> {
+  return withConnection(
+    deps,
+    { ...hooks, deviceId, activity, afterwards: 'restore' },
+    async (connection) => tool(connection, await meetBoard(deps, connection)),
+  );
 }
 
 async function readLayout(

@@ -4,8 +4,8 @@ import { isoNow } from '@/base/clock';
 import { BootpinError, toBootpinError } from '@/base/errors';
 import type { Board, Connection } from '@/esp/connection';
 import type { ChipInfo } from '@/esp/identify';
-import { ROM_BAUD } from '@/esp/link';
 import type { Region } from '@/esp/region';
+import { ROM_BAUD } from '@/esp/wire/link';
 import { newId } from '@/storage/ids';
 import type { UsbDevice } from '@/usb/port';
 
@@ -28,9 +28,17 @@ export interface Answer {
   confirmsRest: boolean;
 }
 
+/** A job as the user's answers left it, for one board. */
+export interface SettledJob {
+  mac: string | null;
+  placedJob: PlacedJob;
+}
+
 export interface RunRequest {
   deviceId: string;
   job: FlashJob;
+  /** From the run that this one retries. */
+  settled?: SettledJob;
   signal: AbortSignal;
   /** Puts the store's findings to the user. */
   ask(): Promise<Answer>;
@@ -102,13 +110,15 @@ export class FlashRun {
 
   /** Resolves with a job that has no open question. */
   private async review(connection: Connection, flashSizeBytes: number): Promise<PlacedJob> {
-    const { job, ask } = this.request;
+    const { job, settled, ask } = this.request;
     requireSoundLayout(job, flashSizeBytes);
     const survey = await connection.run((board) =>
       surveyBoard(probeOf(board, flashSizeBytes, this.deps, this.blankRanges), job),
     );
 
-    let placedJob = placeJob(job, survey);
+    // A half-written board may no longer show the data that the user chose to keep.
+    const isSettled = settled && settled.mac === survey.chip.mac;
+    let placedJob = isSettled ? settled.placedJob : placeJob(job, survey);
     let accepted: Finding['severity'][] = ['note'];
     for (;;) {
       this.store.setState({ placedJob });
@@ -132,14 +142,16 @@ export class FlashRun {
     const attempt = (board: Board): Promise<void> => {
       requireWithinReach(board, target);
       this.reach('erasing');
+      const resumes = store.getState().flashTouched;
       let doneBytes = 0;
       const count = ({ bytes }: Region): void => {
         if (meter.advanceTo((doneBytes += bytes.length))) connection.recovery.noteHeadway();
       };
       return updateFlash(board, this.holdsOn(board), target, {
+        resumes,
         onMatched(part) {
           // After a fault, much of what matches is this job's own work.
-          if (!store.getState().flashTouched) meter.bytesSkipped = doneBytes + part.bytes.length;
+          if (!resumes) meter.bytesSkipped = doneBytes + part.bytes.length;
           count(part);
         },
         beforeFirstChange: () => this.touchFlash(connection),

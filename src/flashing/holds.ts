@@ -1,5 +1,5 @@
 import type { Md5 } from '@/base/bytes';
-import type { Loader } from '@/esp/loader';
+import type { Loader } from '@/esp/loaders/loader';
 import { contentsOf, type Region } from '@/esp/region';
 
 /** Whether the flash holds exactly this. */

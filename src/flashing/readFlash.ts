@@ -1,7 +1,7 @@
 import { erasedBytes, KIB, type Md5 } from '@/base/bytes';
-import { linkFault } from '@/esp/faults';
-import type { Loader } from '@/esp/loader';
+import type { Loader } from '@/esp/loaders/loader';
 import { splitRegion } from '@/esp/region';
+import { linkFault } from '@/esp/wire/faults';
 
 const STEP_SIZE = 16 * KIB;
 

@@ -4,7 +4,7 @@ import type { ChipInfo } from '@/esp/identify';
 import type { FlashRecord } from '@/storage/schemas';
 
 import type { FlashDeps } from './deps';
-import { type Answer, FlashRun, type Outcome } from './flashRun';
+import { type Answer, FlashRun, type Outcome, type SettledJob } from './flashRun';
 import type { FlashJob } from './job';
 import { bringsBootloader, type Fix } from './review';
 import { IDLE, type SessionSnapshot, type SessionState } from './sessionState';
@@ -20,6 +20,7 @@ export interface SessionHooks {
 export class FlashSession {
   readonly store: StoreApi<SessionSnapshot> = createStore(() => IDLE);
 
+  private readonly unfinished = new WeakMap<FlashJob, SettledJob>();
   private running: AbortController | null = null;
   private deliverAnswer: ((answer: Answer) => void) | null = null;
 
@@ -29,7 +30,8 @@ export class FlashSession {
 
   /**
    * Resolves once the port is closed and the record saved, and never rejects. Null if a flash is
-   * running already, or if the board was skipped. To retry, start the same job again.
+   * running already, or if the board was skipped. To retry, start the same job object again: on the
+   * same board, the fixes that were chosen still apply.
    */
   async start(
     deviceId: string,
@@ -41,11 +43,12 @@ export class FlashSession {
     const { signal } = this.running;
     this.store.setState({ ...IDLE, state: 'connecting', stage: 'connecting', deviceId, job });
 
-    const request = { ...hooks, deviceId, job, signal, ask: () => this.ask() };
+    const settled = this.unfinished.get(job);
+    const request = { ...hooks, deviceId, job, settled, signal, ask: () => this.ask() };
     const outcome = await new FlashRun(this.deps, this.store, request).execute();
 
     this.running = this.deliverAnswer = null;
-    if (outcome) this.finish(outcome);
+    if (outcome) this.finish(job, outcome);
     else this.store.setState(IDLE);
     return outcome?.record ?? null;
   }
@@ -97,9 +100,12 @@ export class FlashSession {
     deliver(answer);
   }
 
-  private finish(outcome: Outcome): void {
+  private finish(job: FlashJob, outcome: Outcome): void {
     const { placedJob, chip, flashTouched } = this.store.getState();
     const { error } = outcome;
+    if (!error) this.unfinished.delete(job);
+    else if (placedJob && chip) this.unfinished.set(job, { mac: chip.mac, placedJob });
+
     const state = !error ? 'done' : error.code === 'CANCELLED' ? 'cancelled' : 'failed';
     // Erasing under a job with no bootloader of its own would leave a dead board.
     const canErase = !!placedJob && !!chip && bringsBootloader(placedJob, chip.chipFamily);

@@ -1,6 +1,6 @@
 import { Connection } from '@/esp/connection';
 import type { ChipInfo } from '@/esp/identify';
-import { Link } from '@/esp/link';
+import { Link } from '@/esp/wire/link';
 import { deviceRecordId } from '@/storage/devices';
 import type { PortLease } from '@/usb/lease';
 

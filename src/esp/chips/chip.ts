@@ -1,4 +1,4 @@
-import type { BitField, ReadBits, Registers } from '@/esp/registers';
+import type { BitField, ReadBits, Registers } from '@/esp/wire/registers';
 
 /** Everything that sets one chip family apart. Optional members are quirks that most lack. */
 export interface Chip {

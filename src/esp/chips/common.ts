@@ -1,4 +1,4 @@
-import type { BitField, ReadBits } from '@/esp/registers';
+import type { BitField, ReadBits } from '@/esp/wire/registers';
 
 import type { Chip, SpiRegisters, UartState, Watchdogs } from './chip';
 

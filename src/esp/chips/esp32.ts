@@ -1,4 +1,4 @@
-import { hasOddParity, type ReadBits } from '@/esp/registers';
+import { hasOddParity, type ReadBits } from '@/esp/wire/registers';
 
 import type { Chip } from './chip';
 import { bits, crystalFromUart, FLASH_FREQ_CODES, FLASH_SIZE_CODES, fuseBlock } from './common';

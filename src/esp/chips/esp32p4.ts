@@ -1,4 +1,4 @@
-import type { Registers } from '@/esp/registers';
+import type { Registers } from '@/esp/wire/registers';
 
 import type { Chip } from './chip';
 import {

@@ -1,3 +1,6 @@
+import { request } from '@/esp/wire/protocol';
+import { SimBoard } from '@dev/sim';
+
 import { appFor, plugIn } from './rig';
 
 async function pressButtons({ board, clock }) {
@@ -39,6 +42,26 @@ describe('a board with no reset circuit', () => {
     expect(rig.snapshots.some(({ needsBootButton }) => needsBootButton)).toBe(false);
   });
 
+  it.each([
+    ['in the middle of a frame', Uint8Array.of(0xc0, 0x00, 0x11, 0x10, 0x40)],
+    ['just after the start of a frame', Uint8Array.of(0xc0)],
+    ['in the middle of an escape', Uint8Array.of(0xc0, 0x00, 0xdb)],
+    ['in the middle of a read', request('READ_FLASH', 0, 0x10000, 0x1000, 64).frame],
+  ])('picks up a stub that was left %s', async (_state, lastBytes) => {
+    const rig = await plugIn({ autoReset: false });
+    await pressButtons(rig);
+    await rig.flash([appFor()]);
+    await rig.clock.run(rig.port.withLease(rig.id(), 'close', (lease) => lease.write(lastBytes)));
+    await rig.clock.advance(1000);
+
+    rig.commands.length = 0;
+    const next = appFor('ESP32', 150_000, 8);
+    expect(await rig.flash([next])).toMatchObject({ result: 'success' });
+    expect(rig.commands).not.toContain('MEM_BEGIN');
+    expect(rig.now().chip.crystalMHz).toBe(40);
+    rig.expectFlashToHold([next]);
+  });
+
   it('ends as SYNC_FAILED if nobody comes', async () => {
     const rig = await plugIn({ autoReset: false });
     expect(await rig.flash([appFor()])).toMatchObject({ errorCode: 'SYNC_FAILED' });
@@ -76,6 +99,22 @@ describe('native USB', () => {
     expect(rig.now().deviceId).not.toBe(firstId);
     await rig.clock.advance(2000);
     expect(rig.board.mode).toBe('firmware');
+  });
+
+  it('leaves alone another board that comes back in its place', async () => {
+    const board = { family: 'ESP32-C3', bridge: 'usb-jtag', contents: [] };
+    const rig = await plugIn(board);
+    const running = rig.start([appFor('ESP32-C3')]);
+    await rig.until(({ awaitingAnswer }) => awaitingAnswer);
+
+    const other = new SimBoard({ ...board, clock: rig.clock, mac: '02:00:00:00:00:01' });
+    rig.usb.unplug(rig.board);
+    rig.usb.plug(other);
+    await rig.clock.advance(100);
+    rig.session.proceed();
+
+    expect(await rig.clock.run(running)).toMatchObject({ errorCode: 'BOARD_CHANGED' });
+    expect(other.flash.totals.programmed).toBe(0);
   });
 
   it('fails if the board drops while it is being written', async () => {

@@ -1,9 +1,16 @@
 import { erasedBytes, KIB, MIB } from '@/base/bytes';
 import { KEEP_OPTIONS } from '@/firmware/flashOptions';
-import { buildMerged, codeLike, factoryFlash, updatedFlash } from '@dev/images';
+import {
+  buildMerged,
+  buildPartitionTable,
+  codeLike,
+  factoryFlash,
+  OTA_TABLE,
+  updatedFlash,
+} from '@dev/images';
 import { UNKNOWN_FAMILY } from '@dev/sim';
 
-import { appFor, md5Of, plugIn } from './rig';
+import { appFor, jobOf, md5Of, plugIn } from './rig';
 
 const app = appFor();
 const [bootloader, table] = factoryFlash('ESP32');
@@ -174,6 +181,28 @@ describe('the review', () => {
     expect((await finish()).keptRanges).toEqual([
       { label: 'nvs', offset: 0x9000, sizeBytes: 0x5000 },
     ]);
+    rig.expectFlashToHold([merged, settings]);
+  });
+
+  it('still keeps them on a retry, after the table that showed them was erased', async () => {
+    const [boot, , settings] = updatedFlash('ESP32');
+    const newTable = { offset: 0x8000, bytes: buildPartitionTable(OTA_TABLE.slice(0, -1)) };
+    const merged = { offset: 0, bytes: buildMerged([boot, newTable, app]) };
+    const job = jobOf([merged]);
+    const rig = await plugIn({ contents: updatedFlash('ESP32') });
+    rig.when(
+      ({ awaitingAnswer }) => awaitingAnswer,
+      () => rig.session.proceedWithDefaults(),
+    );
+    rig.board.faults.after(1, 'bytesWritten', () => rig.usb.unplug(rig.board));
+    expect(await rig.clock.run(rig.session.start(rig.id(), job))).toMatchObject({
+      result: 'failed',
+    });
+
+    rig.board.flash.bytes.fill(0xff, 0x8000, 0x9000);
+    rig.usb.plug(rig.board);
+    await rig.clock.advance(1000);
+    await rig.clock.run(rig.session.start(rig.id(), job));
     rig.expectFlashToHold([merged, settings]);
   });
 

@@ -24,17 +24,21 @@ export class Comparison {
 
   constructor(private readonly holds: Holds) {}
 
-  /** Clears `stale` on those of the block's sectors that prove to match. */
-  async examine(block: Region, sectors: readonly Sector[]): Promise<void> {
+  /** Clears `stale` on the block's sectors that prove to match: if `thorough`, on all that do. */
+  async examine(block: Region, sectors: readonly Sector[], thorough: boolean): Promise<void> {
     // Filler and data seldom change together.
     for (const stretch of runsOf(sectors, ({ blank }) => blank)) {
-      this.trend = await this.examineStretch(block, stretch);
+      const mayGuess = !thorough && stretch.length >= MIN_SECTORS_TO_GUESS;
+      this.trend = await this.examineStretch(block, stretch, mayGuess);
     }
   }
 
-  private async examineStretch(block: Region, stretch: readonly Sector[]): Promise<Likeness> {
+  private async examineStretch(
+    block: Region,
+    stretch: readonly Sector[],
+    mayGuess: boolean,
+  ): Promise<Likeness> {
     const { holds, trend } = this;
-    const mayGuess = stretch.length >= MIN_SECTORS_TO_GUESS;
     const last = stretch[stretch.length - 1];
     if (mayGuess && trend === 'different' && !(await holds(firstPageOf(last)))) return 'different';
 

@@ -12,7 +12,9 @@ import { type Sector, sectorsOf } from './sectors';
 /** About a second of erasing, or less of hashing: progress moves, and a lost reply shows soon. */
 const STEP_SIZE = 512 * KIB;
 
-export interface UpdateEvents {
+export interface UpdateOptions {
+  /** A fault cut the last attempt short. */
+  resumes?: boolean;
   /** The board holds this already, and it is left alone. */
   onMatched(part: Region): void;
   /** Comes once, and only if something has to change. */
@@ -29,26 +31,26 @@ export async function updateFlash(
   board: Board,
   holds: Holds,
   target: readonly Region[],
-  events: UpdateEvents,
+  options: UpdateOptions,
 ): Promise<void> {
-  const { erases, writes, witnesses } = planFor(await examine(board, holds, target, events));
-  if (erases.length + writes.length > 0) await events.beforeFirstChange?.();
+  const { erases, writes, witnesses } = planFor(await examine(board, holds, target, options));
+  if (erases.length + writes.length > 0) await options.beforeFirstChange?.();
 
   for (const step of inSteps(erases)) {
     await board.loader.erase(step);
-    events.onChanged(step);
+    options.onChanged(step);
   }
 
-  events.onStage?.('writing');
+  options.onStage?.('writing');
   for (const region of writes) {
     let reportedTo = region.offset;
     await board.loader.write(region, (takenBytes) => {
-      events.onChanged(partOf(region, rangeBetween(reportedTo, region.offset + takenBytes)));
+      options.onChanged(partOf(region, rangeBetween(reportedTo, region.offset + takenBytes)));
       reportedTo = region.offset + takenBytes;
     });
   }
 
-  events.onStage?.('verifying');
+  options.onStage?.('verifying');
   for (const step of inSteps([...erases, ...writes, ...witnesses])) {
     if (!(await holds(step))) throw mismatchIn(step);
   }
@@ -58,17 +60,23 @@ async function examine(
   { wireMsPerByte }: Board,
   holds: Holds,
   target: readonly Region[],
-  events: UpdateEvents,
+  options: UpdateOptions,
 ): Promise<ExaminedRegion[]> {
   const examined: ExaminedRegion[] = [];
+  // A poor link may never carry a whole block, so every sector that came before the cut is kept.
+  let seeksCut = options.resumes ?? false;
   for (const region of target) {
     const comparison = new Comparison(holds);
     const sectors: Sector[] = [];
     for (const block of splitRegion(region, BLOCK_SIZE)) {
       const inBlock = sectorsOf(block);
-      await comparison.examine(block, inBlock);
-      if (isFasterWhole(inBlock, wireMsPerByte)) inBlock.forEach((sector) => (sector.stale = true));
-      inBlock.filter(({ stale }) => !stale).forEach((sector) => events.onMatched(sector));
+      await comparison.examine(block, inBlock, seeksCut);
+      if (seeksCut) {
+        seeksCut = !inBlock.some(({ stale, blank }) => stale && !blank);
+      } else if (isFasterWhole(inBlock, wireMsPerByte)) {
+        inBlock.forEach((sector) => (sector.stale = true));
+      }
+      inBlock.filter(({ stale }) => !stale).forEach((sector) => options.onMatched(sector));
       sectors.push(...inBlock);
     }
     examined.push({ region, sectors });

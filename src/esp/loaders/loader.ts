@@ -1,9 +1,8 @@
 import { type ByteRange, KIB } from '@/base/bytes';
-
-import { linkFault } from './faults';
-import { type Link, REPLY_TIMEOUT_MS } from './link';
-import { request } from './protocol';
-import type { Region } from './region';
+import type { Region } from '@/esp/region';
+import { linkFault } from '@/esp/wire/faults';
+import { type Link, REPLY_TIMEOUT_MS } from '@/esp/wire/link';
+import { request } from '@/esp/wire/protocol';
 
 /** What the ROM and the stub can both do to the flash, each in its own way. */
 export interface Loader {

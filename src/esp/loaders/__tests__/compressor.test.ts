@@ -1,7 +1,7 @@
 import { inflateSync } from 'node:zlib';
 
 import { concatBytes, KIB, MIB } from '@/base/bytes';
-import { Compressor } from '@/esp/compressor';
+import { Compressor } from '@/esp/loaders/compressor';
 import { contentsOf } from '@/esp/region';
 import { codeLike, noise } from '@dev/images';
 import { VirtualClock } from '@dev/sim';

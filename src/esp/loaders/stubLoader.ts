@@ -1,13 +1,14 @@
+import { bytesToHex } from '@noble/hashes/utils';
+
 import { type ByteRange, KIB } from '@/base/bytes';
+import { BLOCK_SIZE, type Region } from '@/esp/region';
+import { linkFault } from '@/esp/wire/faults';
+import { type Link, REPLY_TIMEOUT_MS } from '@/esp/wire/link';
+import { dataRequest, packWords, type Request, request } from '@/esp/wire/protocol';
+import { encodeFrame } from '@/esp/wire/slip';
 
 import { Compressor } from './compressor';
-import { linkFault } from './faults';
-import { toHex } from './hex';
-import { type Link, REPLY_TIMEOUT_MS } from './link';
 import { type Loader, requestMd5, writeTimeoutMs } from './loader';
-import { dataRequest, packWords, type Request, request } from './protocol';
-import { BLOCK_SIZE, type Region } from './region';
-import { encodeFrame } from './slip';
 
 const FRAME_SIZE = 16 * KIB;
 const READ_SIZE = 4 * KIB;
@@ -27,7 +28,7 @@ export class StubLoader implements Loader {
   constructor(private readonly link: Link) {}
 
   async md5(range: ByteRange): Promise<string> {
-    return toHex(await requestMd5(this.link, range, DIGEST_LENGTH));
+    return bytesToHex(await requestMd5(this.link, range, DIGEST_LENGTH));
   }
 
   async read({ offset, sizeBytes }: ByteRange): Promise<Uint8Array> {

@@ -1,6 +1,6 @@
 import { BootpinError } from '@/base/errors';
+import { formatAddress } from '@/base/format';
 
-import { toHex } from './hex';
 import type { Command } from './protocol';
 
 /** The reasons, from ROM and stub, that blame the flash chip and not the frame. */
@@ -13,7 +13,7 @@ export function linkFault(message: string): BootpinError {
 
 export function refusalFault(command: Command, reason: number): BootpinError {
   const code = FLASH_REFUSALS.includes(reason) ? 'FLASH_FAILED' : 'LINK_UNSTABLE';
-  return new BootpinError(code, `The chip refused ${command} with error 0x${toHex([reason])}.`);
+  return new BootpinError(code, `The chip refused ${command} with error ${formatAddress(reason)}.`);
 }
 
 export function hasCode(thrown: unknown, code: BootpinError['code']): boolean {

@@ -1,17 +1,19 @@
+import { bytesToHex } from '@noble/hashes/utils';
 import fc from 'fast-check';
 
-import { toHex } from '@/esp/hex';
-import { dataRequest, parseReply, request } from '@/esp/protocol';
+import { dataRequest, parseReply, request } from '@/esp/wire/protocol';
 
 const parse = (hex) => parseReply(Uint8Array.from(Buffer.from(hex, 'hex')));
 
 it('frames a request as the ROM transcripts have it', () => {
-  expect(toHex(request('READ_REG', 0x40001000).frame)).toBe('c0000a04000000000000100040c0');
+  expect(bytesToHex(request('READ_REG', 0x40001000).frame)).toBe('c0000a04000000000000100040c0');
 });
 
 it('checksums the payload of a data block, and not its header', () => {
   const { frame } = dataRequest('MEM_DATA', 3, Uint8Array.of(0x0f, 0xf0));
-  expect(toHex(frame)).toBe('c00007120010000000' + '02000000030000000000000000000000' + '0ff0c0');
+  expect(bytesToHex(frame)).toBe(
+    'c00007120010000000' + '02000000030000000000000000000000' + '0ff0c0',
+  );
 });
 
 it.each([

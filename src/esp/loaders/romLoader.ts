@@ -1,12 +1,12 @@
 import { type ByteRange, concatBytes, KIB } from '@/base/bytes';
+import type { Chip } from '@/esp/chips';
+import { contentsOf, type Region, splitRange, splitRegion } from '@/esp/region';
+import { linkFault } from '@/esp/wire/faults';
+import type { Link } from '@/esp/wire/link';
+import { dataRequest, request } from '@/esp/wire/protocol';
 
-import type { Chip } from './chips';
 import { Compressor } from './compressor';
-import { linkFault } from './faults';
-import type { Link } from './link';
 import { type Loader, requestMd5, writeTimeoutMs } from './loader';
-import { dataRequest, request } from './protocol';
-import { contentsOf, type Region, splitRange, splitRegion } from './region';
 
 const FRAME_SIZE = KIB;
 const READ_SIZE = 64;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { concatBytes } from '@/base/bytes';
-import { encodeFrame, FrameDecoder } from '@/esp/slip';
+import { encodeFrame, FrameDecoder } from '@/esp/wire/slip';
 
 const awkwardBytes = fc
   .array(fc.oneof(fc.constantFrom(0xc0, 0xdb, 0xdc, 0xdd), fc.nat(255)), { minLength: 1 })
