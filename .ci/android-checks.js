@@ -44,6 +44,10 @@ test('the bundle holds the styles that NativeWind compiled', () => {
   assert.match(sourcesContent[styles], /bg-card/);
 });
 
+test('the bundle holds web streams, which zip.js needs to load and Hermes lacks', () => {
+  assert.ok(sources.some((source) => source.endsWith('/expo/virtual/streams.js')));
+});
+
 test('every sample firmware ships', () => {
   const shipped = exported.assets.filter((asset) => asset.ext === 'bin');
   assert.equal(shipped.length, fs.readdirSync('assets/samples').length);
@@ -87,9 +91,10 @@ test('a release asks only for what a background flash needs', async () => {
   ]);
 });
 
-test('cloud backup is off', async () => {
+test('cloud backup and mirrored layouts are off', async () => {
   const application = Manifest.getMainApplicationOrThrow(await appManifest('main'));
   assert.equal(application.$['android:allowBackup'], 'false');
+  assert.equal(application.$['android:supportsRtl'], 'false');
 });
 
 test('attaching a board opens the one main activity', async () => {

@@ -62,4 +62,5 @@ it('starts from a shared file, and flashes it through the real adapters', async 
   expect(BackgroundWorkNative.startService).toHaveBeenCalledTimes(1);
   expect(BackgroundWorkNative.stopService).toHaveBeenCalledTimes(1);
   expect(OutsideFilesNative.close).toHaveBeenCalledWith(1);
+  await act(async () => screen.unmount());
 }, 240_000);
