@@ -39,7 +39,12 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommended],
-    rules: { '@typescript-eslint/consistent-type-imports': 'error', eqeqeq: 'error' },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // A chip's stub is loaded on first use, without the wait that import() adds.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^esptool-js/.*[.]json$'] }],
+      eqeqeq: 'error',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
