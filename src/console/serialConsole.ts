@@ -20,7 +20,7 @@ const RECALL_LENGTH = 50;
 const GAP_NOTES: Record<Exclude<PortStatus, 'console'>, string> = {
   closed: 'Disconnected',
   leased: 'Busy: a job has the port',
-  reconnecting: 'The board left USB; waiting for it',
+  reconnecting: 'The board left USB',
 };
 const SILENCE_NOTE = 'Started, but silent: its logs may be off, or on the board’s other USB port';
 

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { workbench } from '../support/flashing';
 
 const output = (app) => app.page.getByRole('list', { name: 'Output', exact: true });
 const line = (app, text) => output(app).getByRole('listitem').filter({ hasText: text }).last();
@@ -109,6 +110,7 @@ test('pauses, filters, copies and clears', async ({ app }) => {
   await line(app, 'weak').click();
   await app.tap('Copy');
   await expect.poll(() => clipboard(app)).toBe('W (2) wifi: weak\nE (3) mqtt: lost');
+  await expect(app.control('Jump to newest')).toBeHidden();
 
   const rows = output(app).getByRole('listitem');
   await app.tap('Filter');
@@ -124,14 +126,11 @@ test('pauses, filters, copies and clears', async ({ app }) => {
   await expect(rows).toHaveCount(0);
 });
 
-test('after an unplug the log can be saved, then read, shared and deleted', async ({
-  app,
-  page,
-}) => {
+test('after an unplug the log can be saved, then read, shared and deleted', async ({ app }) => {
   await openSilentConsole(app);
   await print(app, numbered(1, 200));
   await expect(line(app, 'row 200;')).toBeVisible();
-  await page.evaluate(() => window.bootpinDev.workbench.unplug());
+  await workbench(app, 'unplug');
   await expect(app.text('Console locked')).toBeVisible();
   await app.tap('Save log');
   await expect(app.text('Log saved')).toBeVisible();
@@ -154,7 +153,7 @@ test('after an unplug the log can be saved, then read, shared and deleted', asyn
 
 test('explains download mode, and its fix starts the firmware', async ({ app, page }) => {
   await openSilentConsole(app);
-  await page.evaluate(() => window.bootpinDev.workbench.enterBootloader());
+  await workbench(app, 'enterBootloader');
   await expect(app.text('Waiting in download mode')).toBeVisible();
   await app.tap('Reset now');
   await expect(line(app, 'Calling app_main()')).toBeVisible();

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useSyncExternalStore } from 'react';
-import { FlatList, type ScaledSize, useWindowDimensions, View } from 'react-native';
+import { type ScaledSize, useWindowDimensions, View, VirtualizedList } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -41,11 +41,12 @@ export function LiveOutput({
   silentHint,
 }: LiveOutputProps): ReactElement {
   const { lines, paused, linesSincePause, hasOutput } = useStateWhileInFront(log);
-  const list = useRef<FlatList<Line>>(null);
+  const list = useRef<VirtualizedList<Line[]>>(null);
   const scrolledAway = useRef(false);
   // A pause made by scrolling or selecting ends with it. One made by the button does not.
   const pausedInPassing = useRef(false);
   const tailLength = linesToFill(lines, useWindowDimensions());
+  const olderBlocks = paused ? Math.ceil((lines.length - tailLength) / BLOCK_LINES) : 0;
   const { pick, holds, clear, active: selecting } = selection;
 
   useEffect(() => {
@@ -88,13 +89,15 @@ export function LiveOutput({
 
   return (
     <LogPane hint={hasOutput ? filterHint : silentHint}>
-      <FlatList
+      <VirtualizedList
         ref={list}
         inverted
         role="list"
         aria-label="Output"
         tabIndex={0}
-        data={toBlocks(lines, tailLength, paused ? lines.length : tailLength)}
+        data={lines}
+        getItemCount={() => 1 + olderBlocks}
+        getItem={(_, index) => blockAt(lines, tailLength, index)}
         renderItem={({ item }) => <View>{item.map(row)}</View>}
         contentContainerStyle={FILL_FROM_TOP}
         onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y)}
@@ -105,7 +108,7 @@ export function LiveOutput({
         initialNumToRender={1}
         maxToRenderPerBatch={2}
       />
-      {paused && <JumpPill newLines={linesSincePause} onPress={() => log.follow()} />}
+      {paused && !selecting && <JumpPill newLines={linesSincePause} onPress={() => log.follow()} />}
     </LogPane>
   );
 }
@@ -156,11 +159,8 @@ function linesToFill(lines: readonly Line[], { width, height, fontScale }: Scale
   return count;
 }
 
-/** Cuts the first `count` of the lines into list items, each in reading order. */
-function toBlocks(newestFirst: readonly Line[], firstLength: number, count: number): Line[][] {
-  const blocks = [newestFirst.slice(0, firstLength).reverse()];
-  for (let start = firstLength; start < count; start += BLOCK_LINES) {
-    blocks.push(newestFirst.slice(start, start + BLOCK_LINES).reverse());
-  }
-  return blocks;
+/** The list's item at `index`, in reading order. The first is the tail. */
+function blockAt(newestFirst: readonly Line[], tailLength: number, index: number): Line[] {
+  const end = tailLength + index * BLOCK_LINES;
+  return newestFirst.slice(index === 0 ? 0 : end - BLOCK_LINES, end).reverse();
 }
