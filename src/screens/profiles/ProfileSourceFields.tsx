@@ -5,6 +5,7 @@ import { formatCount } from '@/base/format';
 import { AddressField } from '@/components/AddressField';
 import { RowGroup } from '@/components/Card';
 import { ChoiceRow, ChoiceSheet, type Choice } from '@/components/ChoiceSheet';
+import { LiveRegion } from '@/components/LiveRegion';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
 import { ValueRow } from '@/components/ValueRow';
@@ -57,9 +58,11 @@ export function ProfileSourceFields({
         />
       </RowGroup>
       {error ? (
-        <Typography aria-live="polite" variant="caption" tone="bad" className="px-1">
-          {error}
-        </Typography>
+        <LiveRegion>
+          <Typography variant="caption" tone="bad" className="px-1">
+            {error}
+          </Typography>
+        </LiveRegion>
       ) : null}
       {isQuick && (
         <AddressField
