@@ -4,7 +4,11 @@ const BY_LIKELIHOOD = [
   1_000_000, 2_000_000, 1_500_000, 4800, 2400,
 ];
 
-export const CONSOLE_BAUDS: readonly number[] = [...BY_LIKELIHOOD].sort((a, b) => a - b);
+/** The three most used, then the rest in order. */
+export const CONSOLE_BAUDS: readonly number[] = [
+  ...BY_LIKELIHOOD.slice(0, 3),
+  ...BY_LIKELIHOOD.slice(3).sort((a, b) => a - b),
+];
 
 /** The likeliest rate that has not given garbage yet. */
 export function nextBaudToTry(failed: ReadonlySet<number>): number | undefined {

@@ -2,14 +2,16 @@ import type { Clock } from '@/base/clock';
 import { BootpinError, toBootpinError } from '@/base/errors';
 
 import { type Bridge, bridgeOf, isNativeUsb } from './bridges';
+import { KeptId } from './keptId';
 import { Listeners } from './listeners';
 import type { UsbDevice, UsbSerial } from './port';
 
 /** A failed transfer or a dismissed permission dialog can come this long before the detach. */
 const DETACH_GRACE_MS = 250;
 
-/** One stay of a device on the bus. Android reuses ids, so this object is the identity. */
+/** One stay of a device on the bus. Its `device.id` can outlast it: see `KeptId`. */
 export interface Plug {
+  readonly androidId: string;
   device: UsbDevice;
   readonly bridge: Bridge | null;
   denied: boolean;
@@ -35,6 +37,7 @@ export class DeviceList {
   readonly changes = new Listeners();
   private readonly plugs = new Map<string, Plug>();
   private readonly requests = new Map<Plug, Promise<boolean>>();
+  private keptId: KeptId | null = null;
   private moves = 0;
   private broadcasts = 0;
 
@@ -50,8 +53,14 @@ export class DeviceList {
     return [...this.plugs.values()];
   }
 
+  /** Call it as a job takes the device, and `endJob` on the result afterwards. */
+  keepIdOf(plug: Plug): KeptId | null {
+    this.keptId = isNativeUsb(plug.bridge) ? new KeptId(plug.device.id, this.clock) : null;
+    return this.keptId;
+  }
+
   serial(id: string): SerialPlug {
-    const plug = this.plugs.get(id);
+    const plug = this.all().find(({ device }) => device.id === id);
     if (!plug) throw new BootpinError('USB_DETACHED', 'The board is no longer attached.');
     if (!isSerial(plug)) throw new BootpinError('NO_SERIAL_PORT');
     return plug;
@@ -117,7 +126,7 @@ export class DeviceList {
   private async ask(plug: Plug): Promise<boolean> {
     let granted = plug.device.hasPermission;
     if (!granted) {
-      const answer = await this.attempt(plug, () => this.usb.requestPermission(plug.device.id));
+      const answer = await this.attempt(plug, () => this.usb.requestPermission(plug.androidId));
       granted = answer === 'granted';
       // A grant reveals the serial number, and an unplug reads as a denial.
       await this.recheck(plug);
@@ -140,21 +149,30 @@ export class DeviceList {
   }
 
   private arrive(device: UsbDevice): void {
-    const plug = this.plugs.get(device.id) ?? {
-      device,
-      bridge: bridgeOf(device),
+    const plug = this.plugs.get(device.id) ?? this.newPlug(device);
+    plug.device = { ...device, id: plug.device.id };
+    plug.denied &&= !device.hasPermission;
+    this.plugs.set(plug.androidId, plug);
+  }
+
+  private newPlug(device: UsbDevice): Plug {
+    const bridge = bridgeOf(device);
+    const keptId = isNativeUsb(bridge) ? this.keptId?.claim() : null;
+    return {
+      androidId: device.id,
+      device: { ...device, id: keptId ?? device.id },
+      bridge,
       denied: false,
       arrival: ++this.moves,
       departure: null,
     };
-    plug.device = device;
-    plug.denied &&= !device.hasPermission;
-    this.plugs.set(device.id, plug);
   }
 
-  private depart(id: string): void {
-    const plug = this.plugs.get(id);
-    if (plug) plug.departure = ++this.moves;
-    this.plugs.delete(id);
+  private depart(androidId: string): void {
+    const plug = this.plugs.get(androidId);
+    if (!plug) return;
+    plug.departure = ++this.moves;
+    this.keptId?.noteDeparture(plug.device.id);
+    this.plugs.delete(androidId);
   }
 }

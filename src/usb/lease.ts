@@ -19,7 +19,7 @@ export interface PortLease {
   onDetached(listener: () => void): Unsubscribe;
   /**
    * Waits for a native-USB board that dropped, gets permission and opens it as at the start;
-   * `device`, `bridge` and the listeners follow. True at once if it never left. False if time runs
+   * its id and the listeners stay as they were. True at once if it never left. False if time runs
    * out, `signal` aborts, or the device was a bridge. Throws PERMISSION_DENIED and USB_IO.
    */
   reattach(timeoutMs: number, signal: AbortSignal): Promise<boolean>;

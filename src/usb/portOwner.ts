@@ -5,6 +5,7 @@ import { BootpinError } from '@/base/errors';
 
 import { type Bridge, isNativeUsb } from './bridges';
 import { DeviceList, type Plug, type SerialPlug } from './deviceList';
+import type { KeptId } from './keptId';
 import { Lease, type LeaseHost, type PortLease } from './lease';
 import { Listeners } from './listeners';
 import type { LineStep, Unsubscribe, UsbDevice, UsbSerial } from './port';
@@ -132,6 +133,7 @@ export class PortOwner {
     const plug = this.host.devices.serial(id);
     const lease = new Lease(this.host, plug, 'frames', () => STANDARD_BAUD);
     let tookPort = false;
+    let keptId: KeptId | null = null;
     this.connecting = null;
     this.job = lease;
     try {
@@ -141,10 +143,12 @@ export class PortOwner {
       this.console?.end();
       this.console = null;
       tookPort = true;
+      keptId = this.host.devices.keepIdOf(plug);
       await lease.open();
       return await work(lease);
     } finally {
       lease.end();
+      keptId?.endJob();
       const watched = this.interrupted === plug ? lease.plug : this.interrupted;
       if (tookPort) await this.handBack(afterwards === 'restore' ? watched : null);
       this.interrupted = null;

@@ -51,7 +51,7 @@ export class SharedPort {
     // Set first: the board's first bytes can arrive before `open` resolves.
     this.current = next;
     try {
-      if (!isGone(next.plug)) await this.usb.open(next.plug.device.id, next.baud);
+      if (!isGone(next.plug)) await this.usb.open(next.plug.androidId, next.baud);
       if (isGone(next.plug)) throw new BootpinError('USB_DETACHED');
     } catch (thrown) {
       this.current = null;

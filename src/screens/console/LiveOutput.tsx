@@ -98,6 +98,7 @@ export function LiveOutput({
         data={lines}
         getItemCount={() => 1 + olderBlocks}
         getItem={(_, index) => blockAt(lines, tailLength, index)}
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <View>{item.map(row)}</View>}
         contentContainerStyle={FILL_FROM_TOP}
         onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y)}

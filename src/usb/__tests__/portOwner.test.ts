@@ -213,7 +213,7 @@ describe('a lease', () => {
     expect(await clock.run(codeOf(writing))).toBe(code);
   });
 
-  test('follows native USB to its new id, and so does the console after it', async () => {
+  test('follows native USB through a reset, and so does the console after it', async () => {
     const { clock, usb, board, id, port, state, consoleHears } = await setUp('usb-jtag');
     await port.connect(id);
     const onDetached = jest.fn();
@@ -222,7 +222,7 @@ describe('a lease', () => {
       board.pressReset();
       expect(await codeOf(lease.write(Uint8Array.of(1)))).toBe('USB_DETACHED');
       expect(await lease.reattach(5000, never)).toBe(true);
-      expect(state()).toMatchObject({ status: 'leased', deviceId: usb.idOf(board) });
+      expect(state()).toMatchObject({ status: 'leased', deviceId: id });
       await lease.write(Uint8Array.of(1));
     };
     await clock.run(port.withLease(id, 'restore', work));
@@ -237,6 +237,40 @@ describe('a lease', () => {
     expect(state().status).toBe('reconnecting');
     await clock.advance(1000);
     expect(await consoleHears()).toBe(true);
+  });
+
+  test.each([
+    ['drops as the job ends', [[100, 400]], true],
+    [
+      'then comes and goes again',
+      [
+        [100, 400],
+        [200, 400],
+      ],
+      true,
+    ],
+    ['is pulled a second later', [[1000, 400]], false],
+    ['stays away for long', [[100, 6000]], false],
+    [
+      'is swapped by hand after its restart',
+      [
+        [100, 400],
+        [2000, 400],
+      ],
+      false,
+    ],
+  ])('native USB that %s (%j) keeps its id: %s', async (_, absences, keepsId) => {
+    const { clock, usb, board, id, port, state } = await setUp('usb-jtag');
+    await port.withLease(id, 'close', async () => undefined);
+    for (const [presentMs, awayMs] of absences) {
+      await clock.advance(presentMs);
+      usb.unplug(board);
+      await clock.advance(awayMs);
+      usb.plug(board);
+    }
+    const [device] = state().devices;
+    expect(device.id === id).toBe(keepsId);
+    expect(await port.connect(device.id)).toBe(true);
   });
 
   test('stops waiting on a timeout, an abort and a denial', async () => {
