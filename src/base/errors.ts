@@ -14,7 +14,7 @@ const BETTER_CABLE = 'Try a shorter cable or a powered USB hub.';
 export const ERROR_HELP = {
   USB_DETACHED: {
     title: 'The board was unplugged',
-    text: 'The USB link dropped. The chip is unharmed, but half-written firmware will not start until it is flashed again.',
+    text: 'The USB link dropped. The chip is unharmed.',
     steps: [
       'Reconnect the cable.',
       'If the board does not answer, enter bootloader mode: hold BOOT and tap RESET.',

@@ -21,10 +21,9 @@ const HURRIED_TIMEOUT_MS = 300;
  * back, because some stubs set the UART up afresh, at the ROM's baud.
  */
 export async function startStub(link: Link, rom: Peer, uploadBaud: number): Promise<void> {
-  const [stub] = await Promise.all([
-    rom.chip.stub(rom.info.revision ?? 0),
-    changeBaud(link, rom, uploadBaud),
-  ]);
+  const stub = rom.chip.stub(rom.info.revision ?? 0);
+
+  await changeBaud(link, rom, uploadBaud);
   await writeRam(link, stub.text_start, toByteArray(stub.text));
   await changeBaud(link, rom, ROM_BAUD);
   await writeRam(link, stub.data_start, toByteArray(stub.data));

@@ -96,7 +96,7 @@ export class FlashRun {
         this.connection = connection;
         this.reach('syncing');
         const chip = await meetBoard(deps, connection);
-        store.setState({ chip, deviceId: connection.link.lease.device.id });
+        store.setState({ chip });
         if (skipBoard?.(chip)) return 'skipped';
 
         const flashSizeBytes = requireUsableFlash(chip);

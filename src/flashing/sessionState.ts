@@ -24,7 +24,6 @@ export interface SessionSnapshot extends Progress {
   state: SessionState;
   /** The furthest stage reached. */
   stage: Stage | null;
-  /** Follows a native-USB board that comes back under a new id. */
   deviceId: string | null;
   job: FlashJob | null;
   /** The job with its addresses settled and the chosen fixes applied. */

@@ -4,10 +4,10 @@ import { flashSizeOf } from '@/esp/spiFlash';
 
 it.each(CHIPS.map((chip) => [chip.family, chip]))(
   '%s has an id of its own and a stub',
-  async (_family, chip) => {
+  (_family, chip) => {
     expect(chipByImageId(chip.imageId)).toBe(chip);
     for (const revision of [0, 300]) {
-      expect(await chip.stub(revision)).toMatchObject({
+      expect(chip.stub(revision)).toMatchObject({
         text: expect.any(String),
         data: expect.any(String),
         entry: expect.any(Number),

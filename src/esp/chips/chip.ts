@@ -23,7 +23,7 @@ export interface Chip {
   security?(read: ReadBits): Promise<Security>;
 
   /** Espressif's flasher stub. It is loaded only when a board needs it. */
-  stub(revision: number): Promise<StubImage>;
+  stub(revision: number): StubImage;
   /** Where the stub is known to hang, so that the ROM does the work. */
   stubFails?(board: { revision: number; usbJtag: boolean; largeFlash: boolean }): boolean;
   /** The stub uses 32-bit flash addresses. Everything else wraps round at 16 MiB. */

@@ -39,7 +39,7 @@ export const esp32: Chip = {
     secureDownload: false,
   }),
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32.json'),
 
   romHasShortBegin: true,
   romBaudFactor: async (read, crystalMHz) => (await measuredMHz(read)) / crystalMHz,

@@ -15,7 +15,7 @@ export const esp32c2: Chip = {
   revision: revisionIn({ major: [fuse(1, 21, 20)], minor: [fuse(1, 19, 16)] }),
   crystalMHz: crystalFromUart(0x60000014),
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c2.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32c2.json'),
   stubFails: ({ revision }) => revision === 0,
 
   // The ROM takes every crystal for 40 MHz.

@@ -23,7 +23,7 @@ export const esp32c3: Chip = {
   revision: revisionIn({ major: [fuse(5, 25, 24)], minor: [fuse(5, 23), fuse(3, 20, 18)] }),
   crystalMHz: 40,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c3.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32c3.json'),
 
   romInflatesExactly: true,
 

@@ -25,7 +25,7 @@ export const esp32c5: Chip = {
   revision: revisionIn({ major: [fuse(2, 5, 4)], minor: [fuse(2, 3, 0)] }),
   crystalMHz: crystalFromUart(0x60000014),
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c5.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32c5.json'),
   stubFails: ({ revision, usbJtag, largeFlash }) => usbJtag || (largeFlash && revision > 102),
   stubReachesLargeFlash: true,
 

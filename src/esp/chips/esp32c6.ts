@@ -15,7 +15,7 @@ export const esp32c6: Chip = {
   revision: revisionIn({ major: [fuse(3, 23, 22)], minor: [fuse(3, 21, 18)] }),
   crystalMHz: 40,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c6.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32c6.json'),
 
   romInflatesExactly: true,
 

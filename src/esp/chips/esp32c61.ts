@@ -15,7 +15,7 @@ export const esp32c61: Chip = {
   revision: revisionIn({ major: [fuse(2, 5, 4)], minor: [fuse(2, 3, 0)] }),
   crystalMHz: 40,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32c61.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32c61.json'),
   stubFails: ({ usbJtag, largeFlash }) => usbJtag || largeFlash,
 
   romInflatesExactly: true,

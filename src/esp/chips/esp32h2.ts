@@ -15,7 +15,7 @@ export const esp32h2: Chip = {
   revision: revisionIn({ major: [fuse(3, 22, 21)], minor: [fuse(3, 20, 18)] }),
   crystalMHz: 32,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32h2.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32h2.json'),
   stubFails: ({ usbJtag }) => usbJtag,
 
   romInflatesExactly: true,

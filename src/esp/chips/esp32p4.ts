@@ -54,8 +54,8 @@ export const esp32p4: Chip = {
 
   stub: (revision) =>
     revision < 300
-      ? import('esptool-js/lib/targets/stub_flasher/esp32p4-rev1.json')
-      : import('esptool-js/lib/targets/stub_flasher/esp32p4.json'),
+      ? require('esptool-js/lib/targets/stub_flasher/esp32p4-rev1.json')
+      : require('esptool-js/lib/targets/stub_flasher/esp32p4.json'),
   stubFails: ({ revision, largeFlash }) => largeFlash && revision > 302,
   stubReachesLargeFlash: true,
 

@@ -25,7 +25,7 @@ export const esp32s2: Chip = {
   revision: revisionIn({ major: [fuse(3, 19, 18)], minor: [fuse(3, 20), fuse(4, 6, 4)] }),
   crystalMHz: 40,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32s2.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32s2.json'),
 
   spi: spiAt(0x3f402000),
   watchdogs: rtcWatchdogs(0x3f408094),

@@ -35,7 +35,7 @@ export const esp32s3: Chip = {
   },
   crystalMHz: 40,
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp32s3.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp32s3.json'),
   stubReachesLargeFlash: true,
 
   romInflatesExactly: true,

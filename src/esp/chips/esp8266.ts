@@ -21,7 +21,7 @@ export const esp8266: Chip = {
   crystalMHz: crystalFromUart(0x60000014, 2),
   security: async () => ({ secureBoot: false, flashEncryption: false, secureDownload: false }),
 
-  stub: () => import('esptool-js/lib/targets/stub_flasher/esp8266.json'),
+  stub: () => require('esptool-js/lib/targets/stub_flasher/esp8266.json'),
   stubChangesBaudOnce: true,
   romCannotFlash: true,
 

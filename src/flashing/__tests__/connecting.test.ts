@@ -96,7 +96,7 @@ describe('native USB', () => {
     await pressButtons(rig);
 
     expect(await rig.clock.run(running)).toMatchObject({ result: 'success' });
-    expect(rig.now().deviceId).not.toBe(firstId);
+    expect(rig.id()).not.toBe(firstId);
     await rig.clock.advance(2000);
     expect(rig.board.mode).toBe('firmware');
   });
