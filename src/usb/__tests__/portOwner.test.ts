@@ -214,7 +214,7 @@ describe('a lease', () => {
   });
 
   test('follows native USB through a reset, and so does the console after it', async () => {
-    const { clock, usb, board, id, port, state, consoleHears } = await setUp('usb-jtag');
+    const { clock, board, id, port, state, consoleHears } = await setUp('usb-jtag');
     await port.connect(id);
     const onDetached = jest.fn();
     const work = async (lease) => {
@@ -354,6 +354,8 @@ test('after any tangle of taps, resets and unplugs, the state tells the truth', 
     async (steps) => {
       const { clock, usb, board, newBoard, port, state, slowDown, consoleHears } = await setUp();
       const boards = [board, newBoard('usb-jtag')];
+      const idOf = (each) =>
+        state().devices.find(({ vendorId }) => vendorId === each.descriptor.vendorId)?.id;
       usb.plug(boards[1]);
       usb.permissionDelayMs = 30;
       for (const call of ['open', 'close', 'setBaud', 'list']) slowDown(call, 20);
@@ -366,10 +368,10 @@ test('after any tangle of taps, resets and unplugs, the state tells the truth', 
       for (const { action, onNative, pauseMs } of steps) {
         const target = boards[Number(onNative)];
         const actions = {
-          connect: () => port.connect(usb.idOf(target)),
+          connect: () => port.connect(idOf(target)),
           disconnect: () => port.disconnect(),
-          restore: () => port.withLease(usb.idOf(target), 'restore', work),
-          close: () => port.withLease(usb.idOf(target), 'close', work),
+          restore: () => port.withLease(idOf(target), 'restore', work),
+          close: () => port.withLease(idOf(target), 'close', work),
           baud: () => port.setConsoleBaud(state().consoleBaud + 1),
           unplug: async () => usb.unplug(target),
           plug: async () => usb.plug(target),
@@ -383,9 +385,7 @@ test('after any tangle of taps, resets and unplugs, the state tells the truth', 
       await clock.advance(RECONNECT_WAIT_MS + 1000);
 
       expect(['no error', 'PORT_BUSY', 'USB_DETACHED']).toEqual(expect.arrayContaining(codes));
-      const watched = boards.find(
-        (each) => state().deviceId && usb.idOf(each) === state().deviceId,
-      );
+      const watched = boards.find((each) => idOf(each) === state().deviceId);
       expect([state().status, usb.isOpen]).toEqual(watched ? ['console', true] : ['closed', false]);
       if (watched) {
         expect(watched.wire.hostBaud).toBe(state().consoleBaud);
