@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import { browserServices } from './browser/browserServices';
@@ -9,5 +10,7 @@ import { Workbench } from './sim/workbench';
 const workbench = new Workbench(realClock);
 const { services, phone } = browserServices(workbench.usb, realClock);
 
+// As on Android, a tab that is not showing leaves the page.
+enableScreens();
 mountDevTools({ workbench, services, phone });
 registerRootComponent(() => <App services={services} />);

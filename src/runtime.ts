@@ -37,7 +37,7 @@ async function startRuntime(services: Services): Promise<Runtime> {
   const serialConsole = new SerialConsole({ port, clock, storage });
   const flashDeps: FlashDeps = { ...services, port, storage };
   const session = new FlashSession(flashDeps);
-  const knownBoards = trackKnownBoards(session, port);
+  const knownBoards = trackKnownBoards(session);
   const drafts = createDrafts();
   storage.library.store.subscribe((library) => dropDeletedEntries(drafts, library));
 

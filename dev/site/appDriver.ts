@@ -13,6 +13,13 @@ export interface NamedBytes {
 
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch'] as const;
 
+/** An action card's name is its label, then its detail as a second sentence. */
+function namePattern(name: Name): RegExp {
+  return typeof name === 'string'
+    ? new RegExp(`^${name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}($|\\. )`)
+    : name;
+}
+
 /** Uses the app in Chromium as a person would: by what is on the screen. */
 export class AppDriver {
   readonly page: Page;
@@ -21,6 +28,8 @@ export class AppDriver {
   constructor(page: Page, url: string) {
     this.page = page;
     this.url = url;
+    // Playwright starts to intercept the picker some time after its first listener is added.
+    page.on('filechooser', () => undefined);
   }
 
   /** Starts the app with a preset board attached, or `none`. Stored data is kept. */
@@ -33,9 +42,9 @@ export class AppDriver {
     await this.page.getByRole('tab', { name: 'Devices' }).waitFor();
   }
 
-  /** A string matches a whole name; use a pattern for a row, whose name is all of its text. */
+  /** A string matches a whole label; use a pattern for a row, whose name is all of its text. */
   control(name: Name, within: Locator | Page = this.page): Locator {
-    return CONTROL_ROLES.map((role) => within.getByRole(role, { name, exact: true })).reduce(
+    return CONTROL_ROLES.map((role) => within.getByRole(role, { name: namePattern(name) })).reduce(
       (all, next) => all.or(next),
     );
   }

@@ -25,8 +25,7 @@ export function ActionCard({
   const quietTone = tone === 'inverse' ? tone : 'muted';
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={detail}
+      aria-label={detail ? `${label}. ${detail}` : label}
       aria-busy={busy}
       onPress={onPress}
       disabled={disabled || busy}

@@ -35,7 +35,7 @@ export function Screen({
   const nav = useNav();
   const { key } = useRoute();
   const isTabRoot = useNavigationState((state) => state.routes[0].key === key);
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -49,7 +49,6 @@ export function Screen({
         flex: 1,
         backgroundColor: colors.ground,
         paddingTop: top,
-        paddingLeft: left,
         paddingRight: right,
       }}
     >

@@ -21,6 +21,8 @@ export class BatchRun {
   readonly store = createStore<BatchState>(() => ({ armed: false, results: [], repeat: null }));
 
   private job: FlashJob | null = null;
+  /** A native-USB board drops and returns when a job restarts it, and must not start another. */
+  private readonly seenUsbIds = new Set<string>();
   private cleanUps: (() => void)[] = [];
 
   constructor(
@@ -29,10 +31,11 @@ export class BatchRun {
   ) {}
 
   arm(): void {
-    const { job, record } = this.session.store.getState();
+    const { job, record, deviceId } = this.session.store.getState();
     if (this.job || !job || record?.result !== 'success') return;
     // Naming the first board's family makes any other chip stop and ask, whatever the files are.
     this.job = { ...job, chipFamily: job.chipFamily ?? record.chipFamily };
+    if (deviceId) this.seenUsbIds.add(deviceId);
     this.cleanUps = [
       this.deps.port.store.subscribe((now, before) => this.onDevicesChanged(now, before)),
       this.deps.stayAwake('Flashing boards'),
@@ -51,9 +54,11 @@ export class BatchRun {
   async flash(usbId: string): Promise<void> {
     if (!this.job || isRunning(this.session.store.getState().state)) return;
     this.store.setState({ repeat: null });
+    this.seenUsbIds.add(usbId);
     const record = await this.session.start(usbId, this.job, {
       skipBoard: (chip) => this.recognise(chip),
     });
+    if (record?.errorCode === 'USB_DETACHED') this.seenUsbIds.delete(usbId);
     if (record) this.tally(record);
   }
 
@@ -81,6 +86,6 @@ export class BatchRun {
     const arrived = devices.find(
       ({ id, bridge }) => bridge && !before.devices.some((device) => device.id === id),
     );
-    if (arrived) void this.flash(arrived.id);
+    if (arrived && !this.seenUsbIds.has(arrived.id)) void this.flash(arrived.id);
   }
 }

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ChipInfo } from '@/esp/identify';
 import type { BoardLayout } from '@/firmware/boardLayout';
-import type { PortOwner } from '@/usb/portOwner';
 
 import type { FlashSession } from './session';
 
@@ -17,20 +16,13 @@ export interface KnownBoard {
  */
 export type KnownBoards = StoreApi<Partial<Record<string, KnownBoard>>>;
 
-export function trackKnownBoards(session: FlashSession, port: PortOwner): KnownBoards {
+export function trackKnownBoards(session: FlashSession): KnownBoards {
   const boards: KnownBoards = createStore(() => ({}));
 
   session.store.subscribe(({ chip, deviceId }, before) => {
     // A flash may change the partition table, so the layout is forgotten.
     if (chip && deviceId && chip !== before.chip)
       boards.setState({ [deviceId]: { chip, layout: null } });
-  });
-
-  // Android reuses the id of an unplugged device for the next one.
-  port.store.subscribe(({ devices }, before) => {
-    for (const { id } of before.devices) {
-      if (!devices.some((device) => device.id === id)) boards.setState({ [id]: undefined });
-    }
   });
 
   return boards;

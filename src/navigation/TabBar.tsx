@@ -9,13 +9,25 @@ import { Typography } from '@/components/Typography';
 
 import { TABS } from './tabs';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabBarProps extends BottomTabBarProps {
+  asRail: boolean;
+}
+
+export function TabBar({ state, navigation, insets, asRail }: TabBarProps): ReactElement {
   return (
     <View
-      className="border-t-hairline border-line bg-raised"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      className={`border-line bg-raised ${asRail ? 'justify-center border-r-hairline' : 'border-t-hairline'}`}
+      style={{
+        paddingTop: asRail ? insets.top : 0,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
     >
-      <View role="tablist" collapsable={false} className={`${COLUMN} flex-row`}>
+      <View
+        role="tablist"
+        collapsable={false}
+        className={asRail ? 'max-h-96 w-20 flex-1' : `${COLUMN} h-[58px] flex-row`}
+      >
         {state.routes.map((route, index) => {
           const { root, icon, activeIcon } = TABS[index];
           const active = index === state.index;
@@ -30,13 +42,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 if (!active) navigation.navigate(route.name);
               }}
-              className="flex-1 items-center justify-center gap-x-2 gap-y-0.5 py-2 active:bg-pressed"
+              className="flex-1 items-center justify-center gap-0.5 active:bg-pressed"
             >
               <Icon name={active ? activeIcon : icon} tone={tone} size={22} />
               <Typography
                 variant={active ? 'tag' : 'caption'}
                 tone={tone}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.15}
                 numberOfLines={1}
               >
                 {root}

@@ -11,15 +11,16 @@ import {
 
 const file = appFile('app.bin', 16 * KIB);
 
-test.beforeEach(async ({ app }) => {
-  await app.launch();
-  await chooseQuickFile(app, file);
+async function armAfterFirstBoard(app, board = 'ESP32', firmware = file) {
+  await app.launch(board);
+  await chooseQuickFile(app, firmware);
   await app.tap('Flash');
   await app.tap('Flash next board');
   await expect(app.text('1 flashed')).toBeVisible();
-});
+}
 
 test('three boards in a row leave three records, and a repeat leaves none', async ({ app }) => {
+  await armAfterFirstBoard(app);
   for (const count of [2, 3]) {
     await workbench(app, 'plug');
     await expect(app.text(`${count} flashed`)).toBeVisible();
@@ -38,15 +39,30 @@ test('three boards in a row leave three records, and a repeat leaves none', asyn
 });
 
 test('a wrong chip stops and asks', async ({ app }) => {
+  await armAfterFirstBoard(app);
   await workbench(app, 'plug', 'ESP32-C3');
   await app.tap('Do not flash');
   await expect(app.text('1 not flashed')).toBeVisible();
 });
 
 test('leaving the screen disarms the run', async ({ app }) => {
+  await armAfterFirstBoard(app);
   await app.openTab('Devices');
   await workbench(app, 'plug');
   await app.tap('Connect');
   await expect(app.text(/^Connected$/)).toBeVisible();
   expect(await storedRecords(app)).toHaveLength(1);
+});
+
+test('a native-USB board that returns from its restart is not taken for the next', async ({
+  app,
+  page,
+}) => {
+  await armAfterFirstBoard(app, 'USB-OTG', appFile('s2.bin', 16 * KIB, 'ESP32-S2'));
+  await page.waitForTimeout(1500);
+  await workbench(app, 'plug', 'USB-OTG');
+  await expect(app.text('2 flashed')).toBeVisible();
+  await page.waitForTimeout(1500);
+  await expect(app.text('Board 2')).toBeVisible();
+  await expect(app.text('Already done')).toBeHidden();
 });

@@ -62,7 +62,7 @@ export function ProgressScreen(): ReactElement {
     <Screen
       title={outcome && !inBatch ? RESULT_TITLES[outcome.result] : 'Flashing'}
       footer={footer}
-      scrollToTopOn={outcome}
+      scrollToTopOn={inBatch ? batch : outcome}
     >
       {running && <RunningView />}
       {recordError && (
