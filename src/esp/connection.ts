@@ -9,7 +9,7 @@ import { type ChipInfo, type Identity, identify, isSecured, type Peer } from './
 import type { Loader } from './loaders/loader';
 import { RomLoader } from './loaders/romLoader';
 import { StubLoader } from './loaders/stubLoader';
-import { Recovery } from './recovery';
+import { type FaultScene, Recovery } from './recovery';
 import { attachFlash } from './spiFlash';
 import { startStub } from './stubUpload';
 import { quietWatchdogs } from './watchdogs';
@@ -79,7 +79,7 @@ export class Connection {
         if (!(thrown instanceof BootpinError)) throw thrown;
         const detached = thrown.code === 'USB_DETACHED';
         if (detached && !mayReattach) throw thrown;
-        if (!this.recovery.shouldRetry(thrown.code, this.link.baud)) throw thrown;
+        if (!this.recovery.shouldRetry(thrown.code, this.scene)) throw thrown;
         this.board = null;
         if (detached) await this.link.reattach(REATTACH_MS);
       }
@@ -100,16 +100,22 @@ export class Connection {
     return identity && responder && { ...identity, responder };
   }
 
+  private get scene(): FaultScene {
+    const rom = this.responder === 'rom' ? this.identity?.chip : undefined;
+    return { baud: this.link.baud, safePayload: rom?.romSafePayload };
+  }
+
   private async bringUp(): Promise<Board> {
-    const { link } = this;
+    const { link, recovery } = this;
     let peer = await this.meet((await this.resume()) ?? (await this.reset()));
     const startsStub = peer.responder === 'rom' && this.wantsStub(peer);
+    const mayBeErasing = peer.responder === 'stub';
 
     if (peer.responder === 'rom') await prepareRom(link, peer);
     if (startsStub) peer = await this.startStub(peer);
-    await changeBaud(link, peer, this.recovery.baud);
+    await changeBaud(link, peer, recovery.baud);
 
-    const flashSizeBytes = peer.info.security.secureDownload ? null : await attachFlash(link, peer);
+    const flashSizeBytes = await attachFlash(link, peer, { mayBeErasing });
     this.largeFlash = (flashSizeBytes ?? 0) > SMALL_FLASH_LIMIT;
     // Only now is it known whether the stub can cope with this flash.
     if (startsStub && !this.wantsStub(peer)) return this.bringUp();
@@ -117,7 +123,9 @@ export class Connection {
     const onStub = peer.responder === 'stub';
     return {
       info: { ...peer.info, flashSizeBytes },
-      loader: onStub ? new StubLoader(link) : new RomLoader(link, peer.chip),
+      loader: onStub
+        ? new StubLoader(link)
+        : new RomLoader(link, peer.chip, recovery.romPayloadLimit),
       addressLimit: onStub && peer.chip.stubReachesLargeFlash ? Infinity : SMALL_FLASH_LIMIT,
       wireMsPerByte: isNativeUsb(link.lease.bridge) ? 0 : link.wireMs(1),
     };
@@ -190,8 +198,8 @@ export class Connection {
   }
 
   private async startStub(rom: Peer): Promise<Peer> {
-    const uploadBaud = this.recovery.beginStubUpload({ canHurry: !rom.chip.romCannotFlash });
-    await startStub(this.link, rom, uploadBaud);
+    const baud = this.recovery.beginStubUpload({ canHurry: !rom.chip.romCannotFlash });
+    await startStub(this.link, rom, { baud, payloadLimit: this.recovery.romPayloadLimit });
     this.recovery.noteStubStarted();
     this.responder = 'stub';
     return { ...rom, responder: 'stub' };

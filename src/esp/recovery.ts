@@ -21,12 +21,21 @@ const RETRIES: Partial<Record<ErrorCode, number>> = {
 const LINK_FAULTS_BEFORE_ROM = 4;
 const FAILED_UPLOADS_BEFORE_ROM = 2;
 
+/** The state of the link when a fault struck. */
+export interface FaultScene {
+  baud: number;
+  /** Set if the other end was a ROM that longer frames can overrun. */
+  safePayload?: number;
+}
+
 /** Decides, after each fault, whether to try again and how much more carefully. */
 export class Recovery {
   /** The rate to work at. */
   baud = ROM_BAUD;
   steppedDown = false;
   trustsStub = true;
+  /** The most data to put in one frame for the ROM. */
+  romPayloadLimit = Infinity;
 
   private readonly strikes = new Map<ErrorCode, number>();
   private lastLinkFaultAt = -Infinity;
@@ -52,18 +61,21 @@ export class Recovery {
     this.strikes.clear();
   }
 
-  /** `linkBaud` is the rate at which the fault struck. */
-  shouldRetry(code: ErrorCode, linkBaud: number): boolean {
+  shouldRetry(code: ErrorCode, { baud, safePayload = Infinity }: FaultScene): boolean {
     const { upload } = this;
     this.upload = null;
     if (code !== 'LINK_UNSTABLE') return this.strike(code);
 
+    if (safePayload < this.romPayloadLimit) {
+      this.romPayloadLimit = safePayload;
+      return true;
+    }
     if (upload === 'hurried') {
       // A ROM can fail to keep up with a rate that the stub holds with ease.
       this.mayHurry = false;
       return true;
     }
-    if (linkBaud > ROM_BAUD && this.stepDownIfRepeated()) return true;
+    if (baud > ROM_BAUD && this.stepDownIfRepeated()) return true;
 
     const mayRetry = this.strike(code);
     if (upload === 'plain') this.failedUploads++;

@@ -21,6 +21,7 @@ const PHASE_READ = 1 << 28;
 const EIGHT_BIT_COMMAND = 7 << 28;
 const START = 1 << 18;
 const MAX_POLLS = 10;
+const LONGEST_ERASE_MS = 2000;
 
 const ADESTO = 0x1f;
 const XMC = 0x20;
@@ -35,7 +36,12 @@ const XMC_CAPACITIES: Partial<Record<number, [lowest: number, highest: number]>>
  * Makes the flash ready for the loader. Returns its size, or null if it is not recognised.
  * The loader is only ever told the detected size: told a larger one, it wraps round to address 0.
  */
-export async function attachFlash(link: Link, { chip, responder }: Peer): Promise<number | null> {
+export async function attachFlash(
+  link: Link,
+  { chip, info, responder }: Peer,
+  { mayBeErasing }: { mayBeErasing: boolean },
+): Promise<number | null> {
+  if (info.security.secureDownload) return null;
   const registers = new Registers(link);
   // The stub attaches the flash by itself.
   if (responder === 'rom') {
@@ -43,7 +49,7 @@ export async function attachFlash(link: Link, { chip, responder }: Peer): Promis
     await link.command(request('SPI_ATTACH', pins, 0));
   }
 
-  const sizeBytes = flashSizeOf(await wakeFlash(registers, chip.spi));
+  const sizeBytes = flashSizeOf(await wakeFlash(registers, chip.spi, mayBeErasing));
   if (sizeBytes !== null) {
     await link.command(
       request('SPI_SET_PARAMS', 0, sizeBytes, BLOCK_SIZE, SECTOR_SIZE, PAGE_SIZE, 0xffff),
@@ -77,7 +83,11 @@ function looksAwake(id: number): boolean {
 }
 
 /** Returns the flash's JEDEC id, and leaves the controller as the loader set it up. */
-async function wakeFlash(registers: Registers, spi: SpiRegisters): Promise<number> {
+async function wakeFlash(
+  registers: Registers,
+  spi: SpiRegisters,
+  mayBeErasing: boolean,
+): Promise<number> {
   const run = async (command: number, phases = PHASE_COMMAND): Promise<void> => {
     await registers.write(spi.user, phases);
     await registers.write(spi.user2, EIGHT_BIT_COMMAND | command);
@@ -97,6 +107,10 @@ async function wakeFlash(registers: Registers, spi: SpiRegisters): Promise<numbe
   const user = await registers.read(spi.user);
   const user2 = await registers.read(spi.user2);
 
+  // A flash gives no id while it erases, and a reset would leave the block half erased.
+  for (let polls = 0; mayBeErasing && polls < MAX_POLLS && !looksAwake(await readId()); polls++) {
+    await registers.settle(LONGEST_ERASE_MS / MAX_POLLS);
+  }
   let id = await confirmed(readId);
   if (!looksAwake(id)) {
     for (const command of XMC_SLEEP_CYCLE) await run(command);

@@ -17,16 +17,22 @@ const HURRIED_TIMEOUT_MS = 300;
 /**
  * Has the ROM load and start Espressif's stub.
  *
- * The code alone takes 0.6 s at the ROM's baud, so it travels at `uploadBaud`. The link then drops
+ * The code alone takes 0.6 s at the ROM's baud, so it travels at `baud`. The link then drops
  * back, because some stubs set the UART up afresh, at the ROM's baud.
  */
-export async function startStub(link: Link, rom: Peer, uploadBaud: number): Promise<void> {
+export async function startStub(
+  link: Link,
+  rom: Peer,
+  { baud, payloadLimit }: { baud: number; payloadLimit: number },
+): Promise<void> {
   const stub = rom.chip.stub(rom.info.revision ?? 0);
+  const isOtg = link.lease.bridge.link === 'usb-otg';
+  const blockSize = Math.min(isOtg ? USB_OTG_RAM_BLOCK_SIZE : RAM_BLOCK_SIZE, payloadLimit);
 
-  await changeBaud(link, rom, uploadBaud);
-  await writeRam(link, stub.text_start, toByteArray(stub.text));
+  await changeBaud(link, rom, baud);
+  await writeRam(link, stub.text_start, toByteArray(stub.text), blockSize);
   await changeBaud(link, rom, ROM_BAUD);
-  await writeRam(link, stub.data_start, toByteArray(stub.data));
+  await writeRam(link, stub.data_start, toByteArray(stub.data), blockSize);
 
   // The ROM may jump before its reply has left, so only the greeting counts.
   link.send(request('MEM_END', 0, stub.entry).frame);
@@ -34,8 +40,12 @@ export async function startStub(link: Link, rom: Peer, uploadBaud: number): Prom
   if (!greeted) throw linkFault('The flasher stub did not start.');
 }
 
-async function writeRam(link: Link, address: number, bytes: Uint8Array): Promise<void> {
-  const blockSize = link.lease.bridge.link === 'usb-otg' ? USB_OTG_RAM_BLOCK_SIZE : RAM_BLOCK_SIZE;
+async function writeRam(
+  link: Link,
+  address: number,
+  bytes: Uint8Array,
+  blockSize: number,
+): Promise<void> {
   const timeoutMs = link.baud > ROM_BAUD ? HURRIED_TIMEOUT_MS : REPLY_TIMEOUT_MS;
   const blocks = splitRange({ offset: 0, sizeBytes: bytes.length }, blockSize);
   await link.command(request('MEM_BEGIN', bytes.length, blocks.length, blockSize, address));

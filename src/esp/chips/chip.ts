@@ -38,6 +38,8 @@ export interface Chip {
    * its whole 32 KiB buffer, over whatever follows the file.
    */
   romInflatesExactly?: boolean;
+  /** A payload that fits the ROM's receive buffer, where longer ones can overrun it. */
+  romSafePayload?: number;
   /** The ROM's BEGIN commands end before the word that asks for encryption. */
   romHasShortBegin?: boolean;
   /** What to multiply a baud by, where the ROM is wrong about its own clock. */

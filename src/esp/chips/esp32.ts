@@ -41,6 +41,7 @@ export const esp32: Chip = {
 
   stub: () => require('esptool-js/lib/targets/stub_flasher/esp32.json'),
 
+  romSafePayload: 128,
   romHasShortBegin: true,
   romBaudFactor: async (read, crystalMHz) => (await measuredMHz(read)) / crystalMHz,
   async romFlashPins(read) {

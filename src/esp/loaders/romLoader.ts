@@ -23,10 +23,15 @@ const DEFLATED = { begin: 'DEFLATE_BEGIN', data: 'DEFLATE_DATA' } as const;
 
 /** Flashing through the loader in the chip's ROM: slower than the stub, but always there. */
 export class RomLoader implements Loader {
+  private readonly frameSize: number;
+
   constructor(
     private readonly link: Link,
     private readonly chip: Chip,
-  ) {}
+    payloadLimit: number,
+  ) {
+    this.frameSize = Math.min(FRAME_SIZE, payloadLimit);
+  }
 
   async md5(range: ByteRange): Promise<string> {
     const digest = await requestMd5(this.link, range, DIGEST_LENGTH);
@@ -48,7 +53,7 @@ export class RomLoader implements Loader {
 
   /** The ROM has no erase command, but erases all that a write announces. */
   erase(range: ByteRange): Promise<void> {
-    return this.begin('FLASH_BEGIN', range, range.sizeBytes / FRAME_SIZE);
+    return this.begin('FLASH_BEGIN', range, range.sizeBytes / this.frameSize);
   }
 
   async write(region: Region, onProgress: (takenBytes: number) => void): Promise<void> {
@@ -78,14 +83,14 @@ export class RomLoader implements Loader {
     stream: Uint8Array,
     onShare: (share: number) => void,
   ): Promise<void> {
-    const frameCount = Math.ceil(stream.length / FRAME_SIZE);
+    const frameCount = Math.ceil(stream.length / this.frameSize);
     const commands = this.chip.romInflatesExactly ? DEFLATED : PLAIN;
     // One frame of filler can stand for all that compression saved.
     const timeoutMs = writeTimeoutMs(range.sizeBytes - stream.length);
 
     await this.begin(commands.begin, range, frameCount);
     for (let sequence = 0; sequence < frameCount; sequence++) {
-      const payload = stream.subarray(sequence * FRAME_SIZE, (sequence + 1) * FRAME_SIZE);
+      const payload = stream.subarray(sequence * this.frameSize, (sequence + 1) * this.frameSize);
       await this.link.command(dataRequest(commands.data, sequence, payload), timeoutMs);
       onShare((sequence + 1) / frameCount);
     }
@@ -98,7 +103,7 @@ export class RomLoader implements Loader {
   ): Promise<void> {
     const unencrypted = this.chip.romHasShortBegin ? [] : [0];
     await this.link.command(
-      request(command, sizeBytes, frameCount, FRAME_SIZE, offset, ...unencrypted),
+      request(command, sizeBytes, frameCount, this.frameSize, offset, ...unencrypted),
       writeTimeoutMs(sizeBytes),
     );
   }

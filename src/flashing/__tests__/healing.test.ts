@@ -102,7 +102,8 @@ it('falls back to the ROM when the stub never starts, with no loss of speed', as
 });
 
 it('sends the stub again, slowly, to a ROM that cannot keep up, and holds it against nothing', async () => {
-  const rig = await plugIn();
+  const rig = await plugIn({ family: 'ESP32-C3' });
+  const app = appFor('ESP32-C3');
   const loseAByte = () =>
     rig.board.faults.glitch({ direction: 'toBoard', kind: 'lose', afterBytes: 3000 });
   loseAByte();
@@ -112,16 +113,30 @@ it('sends the stub again, slowly, to a ROM that cannot keep up, and holds it aga
 });
 
 it('inches forward over a link that never carries a whole block', async () => {
-  const rig = await plugIn();
+  const rig = await plugIn({ family: 'ESP32-S2' });
   let frames = 0;
   rig.board.on('command', (opcode) => {
     if (opcode !== OP.FLASH_DATA || ++frames % 6 > 0) return;
     rig.board.faults.glitch({ direction: 'toHost', kind: 'lose', afterBytes: 3 });
   });
-  const small = appFor('ESP32', 80_000);
+  const small = appFor('ESP32-S2', 80_000);
   expect(await rig.flash([small], { noStub: true })).toMatchObject({ result: 'success' });
   rig.expectFlashToHold([small]);
 });
+
+it.each([false, true])(
+  'shortens its frames for an ESP32 ROM that overruns (ROM only: %s)',
+  async (noStub) => {
+    const rig = await plugIn();
+    const write = rig.usb.write.bind(rig.usb);
+    const overrun = (frame) => frame.filter((_byte, index) => index !== 256);
+    rig.usb.write = (frame) => write(rig.board.mode === 'rom' ? overrun(frame) : frame);
+
+    expect(await rig.flash([app], { noStub })).toMatchObject({ result: 'success', baud: 921_600 });
+    expect(rig.commands.includes('DEFL_END')).toBe(!noStub);
+    rig.expectFlashToHold([app]);
+  },
+);
 
 it('heals a USB write that fails once', async () => {
   const rig = await plugIn();
