@@ -52,7 +52,7 @@ test('a backup taken before an erase restores byte for byte, asking nothing', as
   await expectBoardToHold(app, 0, blank);
 
   await app.tap('Flash firmware');
-  await app.tap(/Choose firmware/);
+  await app.tap(/^Choose firmware/);
   await app.tap(/Backup ESP32/);
   await app.tap('Flash');
   await expect(app.text(VERIFIED)).toBeVisible(SLOW);

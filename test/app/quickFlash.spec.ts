@@ -39,6 +39,20 @@ test('check 4: the sample is flashed, recorded and greets the console', async ({
   await expect(app.control(/hello-esp32.bin.*Success/)).toBeVisible();
 });
 
+test('the sample is chosen by asking the board, and an ESP8266 takes it at 0x0', async ({
+  app,
+}) => {
+  await app.launch('ESP8266');
+  await app.tap('Flash firmware');
+  await app.tap(/^Choose firmware/);
+  await app.tap(/^Sample/);
+  await app.tap('Ask the board');
+  await expect(app.field('Address')).toHaveValue('0x0');
+  await app.tap('Flash');
+  await expect(app.text(VERIFIED)).toBeVisible();
+  await expectBoardToHold(app, 0, readFileSync('assets/samples/esp8266.bin'));
+});
+
 test('check 5: an unplug fails with USB_DETACHED, and Retry carries on', async ({ app, page }) => {
   const file = appFile('big.bin', 320 * KIB);
   await app.launch();

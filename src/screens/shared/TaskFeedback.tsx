@@ -14,7 +14,7 @@ export function TaskFeedback({ task }: TaskFeedbackProps): ReactElement {
   return (
     <>
       {task.needsBootButton && <BootPrompt />}
-      {task.running && <Button label="Cancel" onPress={task.cancel} />}
+      {task.needsBootButton && <Button label="Cancel" onPress={task.cancel} />}
       {task.error && <RecoveryCard error={task.error} />}
     </>
   );
