@@ -33,7 +33,9 @@ export function ConsoleScreen(): ReactElement {
   const filter = useStore(log.store, (state) => state.filter);
   const showTimes = useStore(storage.settings.store, (settings) => settings.showTimestamps);
   const selection = useLineSelection();
-  const pausedLines = useStore(log.store, (state) => (state.paused ? state.lines : null));
+  const selectableLines = useStore(log.store, (state) =>
+    selection.active && state.paused ? state.lines : null,
+  );
   const { saveLive } = useLogActions();
   // Kept here, so that an unplug does not take half-typed text with it.
   const [draft, setDraft] = useState('');
@@ -114,9 +116,9 @@ export function ConsoleScreen(): ReactElement {
           selection={selection}
           silentHint={SILENT_HINT}
         />
-        {selection.active && pausedLines ? (
+        {selectableLines ? (
           <SelectionBar
-            lines={pausedLines.filter(selection.holds).reverse()}
+            lines={selectableLines.filter(selection.holds).reverse()}
             withTimes={showTimes}
             onDone={selection.clear}
           />

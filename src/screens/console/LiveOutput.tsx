@@ -1,22 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type ScaledSize, useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import type { Line } from '@/console/line';
-import type { LiveLog, LiveLogState } from '@/console/liveLog';
+import type { LiveLog } from '@/console/liveLog';
 import { COLUMN_WIDTH, typeScale } from '@/theme';
 
 import { NO_MATCH_TEXT } from './FilterBar';
 import { LogPane } from './LogPane';
 import { LogRow } from './LogRow';
+import { useDrawnLog } from './useDrawnLog';
 import type { LineSelection } from './useLineSelection';
 
 /** Scrolling further than this from the newest line pauses the view. */
 const FOLLOW_DISTANCE = 12;
 const BLOCK_LINES = 16;
+/** Well under what the header, the controls and the tab bar take of the window. */
+const BARS_HEIGHT = 128;
 const [FONT_SIZE, ROW_HEIGHT] = typeScale.caption;
 const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
 /** In an inverted list, this puts a short log at the top. */
@@ -40,19 +43,20 @@ export function LiveOutput({
   selection,
   silentHint,
 }: LiveOutputProps): ReactElement {
-  const { lines, paused, linesSincePause, hasOutput } = useStateWhileInFront(log);
+  const { lines, hasOutput, paused: holdsAll } = useDrawnLog(log);
+  const paused = useStore(log.store, (state) => state.paused);
   const list = useRef<VirtualizedList<Line[]>>(null);
   const scrolledAway = useRef(false);
   // A pause made by scrolling or selecting ends with it. One made by the button does not.
   const pausedInPassing = useRef(false);
   const tailLength = linesToFill(lines, useWindowDimensions());
-  const olderBlocks = paused ? Math.ceil((lines.length - tailLength) / BLOCK_LINES) : 0;
+  const olderBlocks = holdsAll ? Math.ceil((lines.length - tailLength) / BLOCK_LINES) : 0;
   const { pick, holds, clear, active: selecting } = selection;
 
   useEffect(() => {
     if (paused) return;
     pausedInPassing.current = false;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrolledAway.current) list.current?.scrollToOffset({ offset: 0, animated: false });
     clear();
   }, [paused, clear]);
 
@@ -61,7 +65,7 @@ export function LiveOutput({
   }, [selecting, log]);
 
   const pauseInPassing = (): void => {
-    if (paused) return;
+    if (log.store.getState().paused) return;
     pausedInPassing.current = true;
     log.pause();
   };
@@ -105,25 +109,21 @@ export function LiveOutput({
         scrollEventThrottle={16}
         // Android's clipping blanks the rows of a flipped list.
         removeClippedSubviews={false}
-        windowSize={7}
+        windowSize={5}
         initialNumToRender={1}
-        maxToRenderPerBatch={2}
+        maxToRenderPerBatch={1}
       />
-      {paused && !selecting && <JumpPill newLines={linesSincePause} onPress={() => log.follow()} />}
+      {paused && !selecting && <JumpPill log={log} />}
     </LogPane>
   );
 }
 
-interface JumpPillProps {
-  newLines: number;
-  onPress: () => void;
-}
-
-function JumpPill({ newLines, onPress }: JumpPillProps): ReactElement {
+function JumpPill({ log }: Pick<LiveOutputProps, 'log'>): ReactElement {
+  const newLines = useStore(log.store, (state) => state.linesSincePause);
   return (
     <Touchable
       aria-label="Jump to newest"
-      onPress={onPress}
+      onPress={() => log.follow()}
       className="absolute bottom-0 justify-center self-center active:opacity-70"
     >
       <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-silver px-3">
@@ -136,22 +136,10 @@ function JumpPill({ newLines, onPress }: JumpPillProps): ReactElement {
   );
 }
 
-/** A tab behind others stays mounted, and must not redraw at the board's pace. */
-function useStateWhileInFront({ store }: LiveLog): LiveLogState {
-  return useSyncExternalStore(
-    useIsFocused() ? store.subscribe : subscribeToNothing,
-    store.getState,
-  );
-}
-
-function subscribeToNothing(): () => void {
-  return () => undefined;
-}
-
-/** How many of the first `lines` fill the whole window, and so more than fill the list. */
+/** How many of the first `lines` fill the list, with enough over to start a scroll. */
 function linesToFill(lines: readonly Line[], { width, height, fontScale }: ScaledSize): number {
   const columns = Math.min(width, COLUMN_WIDTH) / (CHARACTER_WIDTH * fontScale);
-  let rowsLeft = height / (ROW_HEIGHT * fontScale);
+  let rowsLeft = (height - BARS_HEIGHT) / (ROW_HEIGHT * fontScale);
   let count = 0;
   while (count < lines.length && rowsLeft > 0) {
     rowsLeft -= Math.max(1, Math.ceil(lines[count].text.length / columns));
