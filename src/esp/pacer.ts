@@ -1,7 +1,7 @@
 import { type Clock, sleep } from '@/base/clock';
 
-/** Less than a display frame. */
-const TURN_MS = 12;
+/** Half a display frame: the piece of work that is under way when it ends may take as long again. */
+const TURN_MS = 8;
 
 /** Await it between small pieces of long work, so that Cancel and the progress bar stay live. */
 export type Pause = () => Promise<void>;

@@ -64,6 +64,8 @@ export class Recovery {
   shouldRetry(code: ErrorCode, { baud, safePayload = Infinity }: FaultScene): boolean {
     const { upload } = this;
     this.upload = null;
+    // An address that was damaged on the wire comes back as the flash's fault.
+    if (code === 'FLASH_FAILED' && this.stepDownIfRepeated(baud)) return true;
     if (code !== 'LINK_UNSTABLE') return this.strike(code);
 
     if (safePayload < this.romPayloadLimit) {
@@ -75,7 +77,7 @@ export class Recovery {
       this.mayHurry = false;
       return true;
     }
-    if (baud > ROM_BAUD && this.stepDownIfRepeated()) return true;
+    if (this.stepDownIfRepeated(baud)) return true;
 
     const mayRetry = this.strike(code);
     if (upload === 'plain') this.failedUploads++;
@@ -95,7 +97,8 @@ export class Recovery {
     return this.strikesFor(code) <= (RETRIES[code] ?? 0);
   }
 
-  private stepDownIfRepeated(): boolean {
+  private stepDownIfRepeated(faultBaud: number): boolean {
+    if (faultBaud <= ROM_BAUD) return false;
     const now = this.clock.now();
     const isRepeat =
       now - this.lastLinkFaultAt < REPEAT_WINDOW_MS || this.strikesFor('LINK_UNSTABLE') > 0;

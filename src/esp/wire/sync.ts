@@ -24,8 +24,9 @@ export async function sync(link: Link): Promise<Responder | null> {
     const replies = await collectReplies(link);
     if (replies.length > 0) return replies.every(({ value }) => value === 0) ? 'stub' : 'rom';
 
-    // An earlier job may have ended in the middle of a frame.
-    link.send(ABANDON_FRAME);
+    // A stub that was left in mid-frame needs this. A ROM that is out of step needs the opposite:
+    // two frames with nothing between them.
+    if (tries === 0) link.send(ABANDON_FRAME);
     await link.drain(PARSER_RESET_MS);
   }
   return null;

@@ -62,6 +62,15 @@ describe('a board with no reset circuit', () => {
     rig.expectFlashToHold([next]);
   });
 
+  it('gets through to a ROM that takes the end of each frame for a start', async () => {
+    const rig = await plugIn({ autoReset: false });
+    await pressButtons(rig);
+    const strayStart = Uint8Array.of(0xc0, 0x55);
+    await rig.clock.run(rig.port.withLease(rig.id(), 'close', (lease) => lease.write(strayStart)));
+
+    expect(await rig.flash([appFor()])).toMatchObject({ result: 'success' });
+  });
+
   it('ends as SYNC_FAILED if nobody comes', async () => {
     const rig = await plugIn({ autoReset: false });
     expect(await rig.flash([appFor()])).toMatchObject({ errorCode: 'SYNC_FAILED' });

@@ -3,6 +3,7 @@ import { BootpinError } from '@/base/errors';
 import { formatAddress, formatSize } from '@/base/format';
 import type { Board } from '@/esp/connection';
 import { BLOCK_SIZE, partOf, rangeBetween, type Region, splitRegion } from '@/esp/region';
+import { linkFault } from '@/esp/wire/faults';
 import type { Holds } from '@/flashing/holds';
 
 import { Comparison } from './compare';
@@ -52,7 +53,9 @@ export async function updateFlash(
 
   options.onStage?.('verifying');
   for (const step of inSteps([...erases, ...writes, ...witnesses])) {
-    if (!(await holds(step))) throw mismatchIn(step);
+    if (await holds(step)) continue;
+    // Asking again tells bad flash from a bad link.
+    throw (await holds(step)) ? linkFault('An MD5 was damaged on the wire.') : mismatchIn(step);
   }
 }
 
