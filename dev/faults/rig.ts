@@ -65,7 +65,8 @@ export class Rig {
   }
 
   tapFlash(): Promise<FlashRecord | null> {
-    return this.session.start(this.workbench.usb.idOf(this.board) ?? 'gone', this.setup.job);
+    const [listed] = this.port.store.getState().devices;
+    return this.session.start(listed?.id ?? 'gone', this.setup.job);
   }
 
   flash(): Promise<FlashRecord | null> {

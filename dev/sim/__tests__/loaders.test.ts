@@ -82,6 +82,15 @@ test('a lone C0 deafens the stub until a bad escape', async () => {
   expect(countReplies(await exchange(READ_MAGIC))).toBe(1);
 });
 
+test('a ROM that is out of step hears only the second of two frames in a row', async () => {
+  const { exchange } = await synced();
+  const badEscape = Buffer.from([0xdb, 0]);
+  expect(await exchange(Buffer.from([0xc0]), badEscape, READ_MAGIC, badEscape, READ_MAGIC)).toBe(
+    '',
+  );
+  expect(countReplies(await exchange(READ_MAGIC))).toBe(1);
+});
+
 test('more data than BEGIN announced hangs the stub', async () => {
   const { board, exchange } = await onStub();
   await exchange(request(OP.DEFL_BEGIN, [4 * KIB, 1, 0x4000, 0]));

@@ -16,7 +16,8 @@ import { encodeFrame, FrameReceiver } from './slip';
 import { StubLoader } from './stub';
 
 const FRAME_CAPACITY = 0x2000;
-const UART_FIFO_SIZE = 128;
+/** The ESP32's, which is the smallest. */
+const UART_BUFFER_SIZE = 256;
 const SLOW_READ_SIZE = 64;
 const MD5_HEX_LENGTH = 32;
 const SYNC_WORD = 0x20120707;
@@ -68,7 +69,7 @@ export class RomLoader {
     machine.enter('rom');
     machine.wire.detectsBaud = true;
     machine.cpu.onReceive((bytes) => {
-      const room = this.busy && !machine.wire.isNativeUsb ? UART_FIFO_SIZE : Infinity;
+      const room = this.busy && !machine.wire.isNativeUsb ? UART_BUFFER_SIZE : Infinity;
       this.fifo = concatBytes([this.fifo, bytes]).subarray(0, room);
     });
 

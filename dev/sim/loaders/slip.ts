@@ -21,7 +21,8 @@ export function encodeFrame(payload: Uint8Array): Uint8Array {
 
 /**
  * Collects one frame at a time. The stub's parser leaves the frame on C0 C0 and on a bad escape,
- * so a lone C0 puts it out of step for good; the ROM's stays inside and finds its way back.
+ * so a lone C0 puts it out of step for good; the ROM's stays inside on C0 C0, and only that
+ * brings it back into step.
  */
 export class FrameReceiver {
   private readonly buffer: Uint8Array;
@@ -56,13 +57,14 @@ export class FrameReceiver {
       this.state = 'inside';
       if (byte === ESCAPED_END) this.append(FRAME_END);
       else if (byte === ESCAPED_ESCAPE) this.append(ESCAPE);
-      else if (this.loader === 'stub') this.state = 'outside';
+      else if (this.loader === 'rom') this.append(byte);
+      else this.state = 'outside';
     } else if (byte === ESCAPE) {
       this.state = 'escaping';
     } else if (byte !== FRAME_END) {
       this.append(byte);
     } else if (this.length > 0) {
-      this.state = 'complete';
+      this.state = this.loader === 'rom' && this.length < 2 ? 'outside' : 'complete';
     } else if (this.loader === 'stub') {
       this.state = 'outside';
     }
