@@ -4,7 +4,7 @@ import { connect, type Socket } from 'node:net';
 import { BootpinError } from '@/base/errors';
 import type { Unsubscribe, UsbDevice, UsbEvents, UsbSerial } from '@/usb/port';
 
-/** A raw TCP serial link, shown as one CP210x. It has no lines and no baud, so setting them does nothing. */
+/** A raw TCP serial link, shown as one CP210x. It has no lines and no baud to set. */
 export class TcpSerial implements UsbSerial {
   private readonly events = new EventEmitter();
   private readonly endpoint: { host: string; port: number };

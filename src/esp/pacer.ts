@@ -1,6 +1,6 @@
 import { type Clock, sleep } from '@/base/clock';
 
-/** Half a display frame: the piece of work that is under way when it ends may take as long again. */
+/** Half a display frame: the piece of work then under way may take as long again. */
 const TURN_MS = 8;
 
 /** Await it between small pieces of long work, so that Cancel and the progress bar stay live. */

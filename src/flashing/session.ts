@@ -16,7 +16,7 @@ export interface SessionHooks {
   skipBoard?(chip: ChipInfo): boolean;
 }
 
-/** The state machine that every flash goes through. Screens render its store and call its methods. */
+/** The state machine behind every flash. Screens render its store and call its methods. */
 export class FlashSession {
   readonly store: StoreApi<SessionSnapshot> = createStore(() => IDLE);
 
@@ -63,7 +63,7 @@ export class FlashSession {
     this.answer({ fixes: [], confirmsRest: true });
   }
 
-  /** Takes each question's default choice, such as keeping the board's data, and accepts the rest. */
+  /** Takes each default choice, such as keeping the board's data, and accepts the rest. */
   proceedWithDefaults(): void {
     const fixes = this.store
       .getState()

@@ -7,7 +7,7 @@ import type { PortLease } from '@/usb/lease';
 import type { FlashDeps } from './deps';
 import { AUTO_BAUD } from './job';
 
-/** Long enough to find the buttons, but a forgotten prompt must not keep the phone awake all night. */
+/** Long enough to find the buttons, but a forgotten prompt must not keep the phone awake. */
 const BOOT_PROMPT_MS = 5 * 60_000;
 
 export interface ConnectionRequest {

@@ -31,7 +31,7 @@ export function revisionIn(fields: {
   return async (read) => (await read(...fields.major)) * 100 + (await read(...fields.minor));
 }
 
-/** The UART divides the crystal's clock down to a baud that we know, which gives the crystal away. */
+/** The UART divides the crystal's clock down to a known baud, which gives the crystal away. */
 export function crystalFromUart(
   dividerAddress: number,
   clockMultiple = 1,

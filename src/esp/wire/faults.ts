@@ -6,7 +6,7 @@ import type { Command } from './protocol';
 /** The reasons, from ROM and stub, that blame the flash chip and not the frame. */
 const FLASH_REFUSALS = [0x06, 0x08, 0x09, 0xc4, 0xc5];
 
-/** Something was lost or damaged on the wire. `Connection` heals these until it runs out of ways. */
+/** Something was lost or damaged on the wire. `Connection` heals these while it can. */
 export function linkFault(message: string): BootpinError {
   return new BootpinError('LINK_UNSTABLE', message);
 }

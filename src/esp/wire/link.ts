@@ -67,7 +67,7 @@ export class Link {
     this.baud = baud;
   }
 
-  /** Waits for a native-USB board that dropped off the bus to come back, unless that failed before. */
+  /** Waits for a native-USB board that dropped to come back, unless that failed before. */
   async reattach(timeoutMs: number): Promise<void> {
     if (!this.lease.attached && !this.givenUpOn) {
       this.givenUpOn = !(await this.lease.reattach(timeoutMs, this.signal));
