@@ -15,7 +15,7 @@ export interface SeedResult {
   stage: Stage | null;
   /** Whether the first flash ended in success. */
   healed: boolean;
-  /** A damaged command changed flash outside the job. */
+  /** It ended by saying that a damaged command had changed flash outside the job. */
   strayed: boolean;
   /** Empty if every promise was kept. */
   problems: string[];
@@ -68,11 +68,11 @@ export async function runSeed(seed: number, log?: Log): Promise<SeedResult> {
     const record = await rig.flash();
     callOff();
     result.healed = record?.result === 'success';
+    result.strayed = record?.errorCode === 'WRITE_STRAYED';
     problems.push(...brokenPromises(rig, record, 1), ...wrongAnswers(rig, kind, strikesAt));
     if (!result.healed) problems.push(...(await retry(rig, kind)));
 
-    result.strayed = problems.length === 0 && !leftExactlyTheJob(rig);
-    if (result.strayed && !kind.damagesCommands) problems.push('flash outside the job changed');
+    if (!result.strayed && !leftExactlyTheJob(rig)) problems.push('flash outside the job changed');
   } catch (error) {
     problems.push((error as Error).message);
   }
@@ -82,8 +82,9 @@ export async function runSeed(seed: number, log?: Log): Promise<SeedResult> {
 function wrongAnswers(rig: Rig, kind: FaultKind, struckAt: number): string[] {
   const { error, stage } = rig.session.store.getState();
   const tookMs = Math.round(rig.clock.now() - struckAt);
+  const rightAnswers = [kind.mayFailWith?.(rig, stage), kind.damagesCommands && 'WRITE_STRAYED'];
   return [
-    ...(error && error.code !== kind.mayFailWith?.(rig, stage)
+    ...(error && !rightAnswers.includes(error.code)
       ? [`failed with ${error.code}: ${error.message}`]
       : []),
     ...(tookMs > (kind.endsWithinMs ?? Infinity) ? [`took ${tookMs} ms to stop`] : []),

@@ -106,6 +106,16 @@ export const ERROR_HELP = {
     ],
     tip: 'recovery',
   },
+  WRITE_STRAYED: {
+    title: 'Other data may be damaged',
+    text: 'A command was damaged on the cable, and changed flash outside the job.',
+    steps: [
+      BETTER_CABLE,
+      'Retry. Bootpin checks again that the board can start.',
+      'If its settings or files are gone, restore a backup or set it up again.',
+    ],
+    tip: 'recovery',
+  },
   FILE_MISSING: {
     title: 'Missing file',
     text: 'The firmware file can no longer be read.',

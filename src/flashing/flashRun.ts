@@ -19,6 +19,7 @@ import { recordOf } from './record';
 import { type Finding, type Fix, placeJob, reviewJob, surveyBoard } from './review';
 import { type SessionSnapshot, type Stage, STAGES } from './sessionState';
 import { meetBoard, withConnection } from './withConnection';
+import { StrayWatch } from './write/strayWatch';
 import { targetOf } from './write/target';
 import { updateFlash } from './write/updateFlash';
 
@@ -138,8 +139,9 @@ export class FlashRun {
     const { deps, store } = this;
     const totalBytes = target.reduce((sum, { bytes }) => sum + bytes.length, 0);
     const meter = new ProgressMeter(deps.clock, totalBytes, store.setState);
+    const strays = new StrayWatch(target);
 
-    const attempt = (board: Board): Promise<void> => {
+    const attempt = async (board: Board): Promise<void> => {
       requireWithinReach(board, target);
       this.reach('erasing');
       const resumes = store.getState().flashTouched;
@@ -147,17 +149,23 @@ export class FlashRun {
       const count = ({ bytes }: Region): void => {
         if (meter.advanceTo((doneBytes += bytes.length))) connection.recovery.noteHeadway();
       };
-      return updateFlash(board, this.holdsOn(board), target, {
+      await updateFlash(board, this.holdsOn(board), target, {
         resumes,
         onMatched(part) {
           // After a fault, much of what matches is this job's own work.
           if (!resumes) meter.bytesSkipped = doneBytes + part.bytes.length;
           count(part);
         },
-        beforeFirstChange: () => this.touchFlash(connection),
+        beforeFirstChange: async () => {
+          if (resumes) return;
+          await strays.begin(board);
+          await this.touchFlash(connection);
+        },
         onChanged: count,
+        onMissed: (part) => strays.noteMissed(part),
         onStage: (stage) => this.reach(stage),
       });
+      await strays.check(board);
     };
     await connection.run(attempt, { mayReattach: false }).finally(() => meter.report());
   }
@@ -169,7 +177,6 @@ export class FlashRun {
 
   /** If the app dies from here on, the record that it leaves says so. */
   private async touchFlash({ link }: Connection): Promise<void> {
-    if (this.store.getState().flashTouched) return;
     this.blankRanges.forget();
     const { record } = await this.saveRecord(new BootpinError('INTERRUPTED'));
     link.throwIfInterrupted();

@@ -6,6 +6,16 @@ import { appFor, plugIn } from './rig';
 
 const app = appFor('ESP32', 300_000);
 
+/** Flips bits in one byte of the next frame that has this opcode. */
+function damageOnce({ usb }, opcode, position, mask) {
+  const write = usb.write.bind(usb);
+  usb.write = (frame) => {
+    if (frame[2] !== opcode) return write(frame);
+    usb.write = write;
+    return write(frame.map((byte, index) => (index === position ? byte ^ mask : byte)));
+  };
+}
+
 describe.each([
   ['stub', false],
   ['ROM', true],
@@ -43,17 +53,31 @@ describe.each([
     const file = { offset: 0x300000, bytes: old.slice() };
     file.bytes.set(erasedBytes(4 * KIB), 8 * KIB);
     const rig = await plugIn({ contents: [{ ...file, bytes: old }] });
-    const write = rig.usb.write.bind(rig.usb);
-    rig.usb.write = (frame) => {
-      if (frame[2] !== (noStub ? OP.FLASH_BEGIN : OP.ERASE_REGION)) return write(frame);
-      rig.usb.write = write;
-      const sizeByte = noStub ? 10 : 14;
-      return write(frame.map((byte, index) => (index === sizeByte ? byte | 0x20 : byte)));
-    };
+    damageOnce(rig, noStub ? OP.FLASH_BEGIN : OP.ERASE_REGION, noStub ? 10 : 14, 0x20);
 
     expect(await rig.flash([file], { noStub })).toMatchObject({ result: 'success' });
     expect(rig.board.flash.totals.programmed).toBe(8 * KIB);
     rig.expectFlashToHold([file]);
+  });
+
+  it('an erase that grows past the job is no success', async () => {
+    const rig = await plugIn({ contents: [{ offset: 0x300000, bytes: codeLike(64 * KIB) }] });
+    damageOnce(rig, noStub ? OP.FLASH_BEGIN : OP.ERASE_REGION, noStub ? 10 : 14, 0x20);
+
+    const record = await rig.flash([{ offset: 0x300000, bytes: erasedBytes(4 * KIB) }], { noStub });
+    expect(record).toMatchObject({ errorCode: 'WRITE_STRAYED' });
+    expect(record.errorMessage).toContain('0x301000');
+  });
+
+  it('an app that lands on the bootloader is no success, and the retry says what is gone', async () => {
+    const rig = await plugIn();
+    damageOnce(rig, noStub ? OP.FLASH_BEGIN : OP.DEFL_BEGIN, 23, 0x01);
+
+    const small = appFor('ESP32', 40_000);
+    expect(await rig.flash([small], { noStub })).toMatchObject({ errorCode: 'WRITE_STRAYED' });
+    rig.session.store.subscribe(({ awaitingAnswer }) => awaitingAnswer && rig.session.cancel());
+    await rig.flash([small], { noStub });
+    expect(rig.snapshots.at(-1).findings).toMatchObject([{ code: 'NO_BOOTLOADER' }]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { KIB } from '@/base/bytes';
+import { KIB, overlaps, SECTOR_SIZE } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
 import { formatAddress, formatSize } from '@/base/format';
 import type { Board } from '@/esp/connection';
@@ -21,6 +21,8 @@ export interface UpdateOptions {
   /** Comes once, and only if something has to change. */
   beforeFirstChange?(): Promise<void>;
   onChanged(part: Region): void;
+  /** Comes before a VERIFY_MISMATCH that damaged data would not explain. */
+  onMissed?(part: Region): void;
   onStage?(stage: 'writing' | 'verifying'): void;
 }
 
@@ -55,7 +57,10 @@ export async function updateFlash(
   for (const step of inSteps([...erases, ...writes, ...witnesses])) {
     if (await holds(step)) continue;
     // Asking again tells bad flash from a bad link.
-    throw (await holds(step)) ? linkFault('An MD5 was damaged on the wire.') : mismatchIn(step);
+    if (await holds(step)) throw linkFault('An MD5 was damaged on the wire.');
+    const isChange = !witnesses.some((witness) => overlaps(witness, step));
+    if (isChange && (await seemsMissed(holds, step))) options.onMissed?.(step);
+    throw mismatchIn(step);
   }
 }
 
@@ -85,6 +90,16 @@ async function examine(
     examined.push({ region, sectors });
   }
   return examined;
+}
+
+/** Damaged data spoils one sector. A change that went elsewhere leaves the first or several wrong. */
+async function seemsMissed(holds: Holds, change: Region): Promise<boolean> {
+  let wrongSectors = 0;
+  for (const sector of splitRegion(change, SECTOR_SIZE)) {
+    if (await holds(sector)) continue;
+    if (sector.offset === change.offset || ++wrongSectors > 1) return true;
+  }
+  return false;
 }
 
 function inSteps(regions: readonly Region[]): Region[] {
