@@ -1,7 +1,12 @@
+const expoPreset = require('jest-expo/android/jest-preset');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@dev/(.*)$': '<rootDir>/dev/$1',
 };
+
+/** It ships only ES modules, which Jest has to convert. */
+const ESM_ONLY = '@noble/hashes';
 
 const appFolders = ['__tests__', 'modules', 'src/(components|hooks|navigation|platform|screens)'];
 
@@ -14,8 +19,9 @@ module.exports = {
       moduleNameMapper,
       testRegex: '/__tests__/.*\\.test\\.ts$',
       testPathIgnorePatterns: ['/node_modules/', ...appFolders.map((dir) => `<rootDir>/${dir}/`)],
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY})`],
       transform: {
-        '\\.ts$': [
+        '\\.[jt]s$': [
           'babel-jest',
           {
             configFile: false,
@@ -33,6 +39,9 @@ module.exports = {
       preset: 'jest-expo/android',
       moduleNameMapper,
       testMatch: appFolders.map((dir) => `<rootDir>/${dir}/**/*.test.ts?(x)`),
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_ONLY}|`),
+      ),
       transform: { '\\.(bin|css)$': 'jest-expo/src/preset/assetFileTransformer.js' },
     },
   ],

@@ -4,7 +4,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-import { chipByFamily } from '@/esp/chips';
 import { buildApp, factoryFlash } from '@dev/images';
 import { INSTANT_TIMING, SimBoard } from '@dev/sim';
 
@@ -35,12 +34,7 @@ afterAll(() => {
 const register = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../index');
 
-// Metro handles import() on a phone, and this preset has nothing in its place.
-jest
-  .spyOn(chipByFamily('ESP32'), 'stub')
-  .mockResolvedValue(jest.requireActual('esptool-js/lib/targets/stub_flasher/esp32.json'));
-
-async function tap(name: string) {
+async function tap(name: RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
 }
@@ -54,7 +48,7 @@ it('starts from a shared file, and flashes it through the real adapters', async 
   const Root = provideRoot();
   expect(name).toBe('main');
   render(<Root />);
-  await tap('Flash');
+  await tap(/^Flash\./);
   await screen.findByText(/Press RESET/);
 
   expect(board.flash.bytes.slice(0x10000, 0x10000 + firmware.length)).toEqual(firmware);

@@ -4,7 +4,7 @@ import type { NewFirmware } from '@/storage/schemas';
 import type { NewBundle } from '@/storage/storage';
 import { buildApp, buildMerged, factoryFlash, noise } from '@dev/images';
 
-export const LONG_NAME = 'greenhouse-irrigation-controller_rev-C_with-LoRaWAN-and-display';
+const LONG_NAME = 'greenhouse-irrigation-controller_rev-C_with-LoRaWAN-and-display';
 
 const PROJECTS = ['weather-station', 'door-sensor', 'led-strip', LONG_NAME, '温度計'];
 const FAMILIES = ['ESP32', 'ESP32-C3', 'ESP32-S3', 'ESP32-C6'];

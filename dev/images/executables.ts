@@ -1,4 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { strToU8 } from 'fflate';
 
 import { alignDown, alignUp, concatBytes, KIB, viewOf } from '@/base/bytes';

@@ -1,4 +1,4 @@
-import { md5 } from '@noble/hashes/legacy';
+import { md5 } from '@noble/hashes/legacy.js';
 import { strToU8 } from 'fflate';
 
 import { concatBytes, erasedBytes, viewOf } from '@/base/bytes';

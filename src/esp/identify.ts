@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { viewOf } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';

@@ -3,7 +3,7 @@ import { alignUp, type ByteRange, viewOf } from '@/base/bytes';
 import { asFlash, walkMemory, type FlashWalk } from './flashWalk';
 import { IMAGE_HEAD_BYTES, parseImageHeader, type ImageHeader } from './imageHeader';
 
-export const SHA256_BYTES = 32;
+const SHA256_BYTES = 32;
 const SEGMENT_HEADER_BYTES = 8;
 const CHECKSUM_ROW_BYTES = 16;
 

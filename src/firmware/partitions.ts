@@ -1,4 +1,4 @@
-import { md5 } from '@noble/hashes/legacy';
+import { md5 } from '@noble/hashes/legacy.js';
 
 import { isErased, viewOf, type ByteRange } from '@/base/bytes';
 import { formatAddress } from '@/base/format';

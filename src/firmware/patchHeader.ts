@@ -1,4 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2';
+import { sha256 } from '@noble/hashes/sha2.js';
 
 import { alignUp, endOf, SECTOR_SIZE } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';

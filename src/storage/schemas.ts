@@ -8,7 +8,7 @@ import { AUTO_BAUD } from '@/flashing/job';
 export const FORMAT_VERSION = 1;
 
 export const SCROLLBACK_BOUNDS = { min: 100, max: 50_000 } as const;
-export const LINE_ENDINGS = ['none', 'lf', 'crlf'] as const;
+const LINE_ENDINGS = ['none', 'lf', 'crlf'] as const;
 export const FLASH_RESULTS = ['success', 'failed', 'cancelled'] as const;
 
 const id = z.string().min(1);

@@ -1,5 +1,5 @@
-import { md5 } from '@noble/hashes/legacy';
-import { hexToBytes } from '@noble/hashes/utils';
+import { md5 } from '@noble/hashes/legacy.js';
+import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { SECTOR_SIZE, viewOf } from '@/base/bytes';
 

@@ -19,7 +19,7 @@ function idfError(tags: string, message: string): RegExp {
 
 const BOOTLOADER = 'boot[\\w.]*|esp_image';
 
-export const SIGNS: readonly Sign[] = [
+const SIGNS: readonly Sign[] = [
   {
     pattern: /^wait(?:ing for| usb| uart\d?| spi) download\s*$/,
     fault: 'downloadMode',

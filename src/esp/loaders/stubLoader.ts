@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { type ByteRange, KIB } from '@/base/bytes';
 import { BLOCK_SIZE, type Region } from '@/esp/region';

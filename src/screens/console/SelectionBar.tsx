@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatCount } from '@/base/format';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { LiveRegion } from '@/components/LiveRegion';
 import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import type { Line } from '@/console/line';
@@ -29,12 +30,12 @@ export function SelectionBar({ lines, withTimes, onDone }: SelectionBarProps): R
   return (
     <View className="flex-row items-center gap-1 py-2 pl-1 pr-3">
       <IconButton icon="close" label="Cancel selection" onPress={onDone} />
-      <View aria-live="polite" className="flex-1">
+      <LiveRegion className="flex-1">
         <Typography variant="strong">{formatCount(lines.length, 'line')}</Typography>
         <Typography variant="caption" tone="muted" numberOfLines={1}>
           Tap to extend
         </Typography>
-      </View>
+      </LiveRegion>
       <IconButton
         icon="text"
         label="Select words"
