@@ -33,6 +33,7 @@ export function CardList<Item extends { id: string }>({
       renderItem={({ item }) => <View className="px-4 pb-2">{renderItem(item)}</View>}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      initialNumToRender={6}
       windowSize={7}
     />
   );
