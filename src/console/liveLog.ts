@@ -13,7 +13,7 @@ const TAIL_LINES = 120;
 const REDRAW_MS = 50;
 /** Past this many lines between redraws nobody can read along, so the time goes to taps. */
 const FLOOD_LINES = 40;
-const FLOOD_REDRAW_MS = 200;
+const FLOOD_REDRAW_MS = 333;
 
 export interface LiveLogState {
   /**
