@@ -16,9 +16,11 @@ export interface BatchState {
   repeat: FlashRecord | null;
 }
 
+const DISARMED: BatchState = { armed: false, results: [], repeat: null };
+
 /** Repeats the job that just succeeded on each board that is plugged in next. */
 export class BatchRun {
-  readonly store = createStore<BatchState>(() => ({ armed: false, results: [], repeat: null }));
+  readonly store = createStore(() => DISARMED);
 
   private job: FlashJob | null = null;
   /** A native-USB board drops and returns when a job restarts it, and must not start another. */
@@ -40,15 +42,14 @@ export class BatchRun {
       this.deps.port.store.subscribe((now, before) => this.onDevicesChanged(now, before)),
       this.deps.stayAwake('Flashing boards'),
     ];
-    this.tally(record);
-    this.store.setState({ armed: true, repeat: null });
+    this.store.setState({ armed: true, results: [record] });
   }
 
   /** A flash that has begun runs to its end. */
   disarm(): void {
     for (const cleanUp of this.cleanUps.splice(0)) cleanUp();
     this.job = null;
-    this.store.setState({ armed: false });
+    this.store.setState(DISARMED);
   }
 
   async flash(usbId: string): Promise<void> {
@@ -59,7 +60,7 @@ export class BatchRun {
       skipBoard: (chip) => this.recognise(chip),
     });
     if (record?.errorCode === 'USB_DETACHED') this.seenUsbIds.delete(usbId);
-    if (record) this.tally(record);
+    if (record && this.job) this.tally(record);
   }
 
   private recognise({ mac }: ChipInfo): boolean {
@@ -71,9 +72,7 @@ export class BatchRun {
 
   private tally(record: FlashRecord): void {
     this.store.setState(({ results }) => {
-      const earlier = results.find(
-        ({ id, mac }) => id === record.id || (mac && mac === record.mac),
-      );
+      const earlier = results.find(({ mac }) => mac && mac === record.mac);
       return {
         results: earlier
           ? results.map((result) => (result === earlier ? record : result))

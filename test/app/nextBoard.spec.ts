@@ -36,6 +36,10 @@ test('three boards in a row leave three records, and a repeat leaves none', asyn
     '02 success',
     '01 success',
   ]);
+
+  await app.openTab('Devices');
+  await app.openTab('Flash');
+  await expect(app.control('Quick Flash')).toBeVisible();
 });
 
 test('a wrong chip stops and asks', async ({ app }) => {

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { StateCard } from '@/components/StateCard';
 import { TipLink, TipsButton } from '@/components/TipLink';
-import { useNav } from '@/hooks/useNav';
+import { openTab, useNav } from '@/hooks/useNav';
 import { useRuntime } from '@/hooks/useRuntime';
 import { CABLE_CHECKS } from '@/screens/tips/CablesTip';
 
@@ -54,12 +54,12 @@ export function DevicesScreen(): ReactElement {
               <DeviceCard key={device.id} device={device} />
             ))}
           </Section>
-          {devices.some(({ bridge }) => bridge) && (
+          {devices.some(({ bridge, state }) => bridge && state !== 'busy') && (
             <ActionCard
               icon="flash-outline"
               label="Flash firmware"
               detail="A file, or the sample"
-              onPress={() => nav.navigate('FlashTab')}
+              onPress={() => openTab(nav, 'Flash')}
             />
           )}
           <FirstTimeHint />

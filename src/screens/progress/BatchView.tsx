@@ -38,7 +38,7 @@ export function BatchVerdict({ batch, record }: BatchVerdictProps): ReactElement
         </Typography>
       ) : null}
       <Typography tone="soft" className="mt-2 text-center">
-        {batch.armed ? 'Plug in the next board.' : 'This run has ended.'}
+        Plug in the next board.
       </Typography>
     </LiveRegion>
   );

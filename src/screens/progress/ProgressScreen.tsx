@@ -41,18 +41,23 @@ export function ProgressScreen(): ReactElement {
   const running = isRunning(state);
   const stopped = state === 'failed' || state === 'cancelled';
   const outcome = running ? null : (batch.repeat ?? record);
-  const inBatch = batch.armed || batch.repeat !== null;
+  const inBatch = batch.armed;
 
   useLeaveGuard(running, ABANDON, () => session.cancel());
   useEffect(() => () => session.dismiss(), [session]);
   useEffect(() => (focused ? () => batchRun.disarm() : undefined), [focused, batchRun]);
+  // A run that ended on a skipped board leaves nothing to show.
+  const isSpent = focused && state === 'idle' && !inBatch;
+  useEffect(() => {
+    if (isSpent) nav.goBack();
+  }, [isSpent, nav]);
 
   const footer = running ? (
     <Button label="Cancel" onPress={() => session.cancel()} />
   ) : (
     (stopped || inBatch) && (
       <>
-        {stopped && <RetryButtons batchRun={batch.armed ? batchRun : null} />}
+        {stopped && <RetryButtons batchRun={inBatch ? batchRun : null} />}
         {inBatch && <Button label="Finish" onPress={nav.goBack} />}
       </>
     )
@@ -83,7 +88,7 @@ export function ProgressScreen(): ReactElement {
         ) : (
           <StateCard tone="neutral" title="Nothing was written this time" />
         ))}
-      {batch.results.length > 0 && <BatchTally results={batch.results} />}
+      {inBatch && <BatchTally results={batch.results} />}
     </Screen>
   );
 }
