@@ -23,7 +23,6 @@ export function AddressField({
     <TextField
       label="Address"
       keyboardType="visible-password"
-      selectTextOnFocus
       placeholder={placeholder}
       error={error}
       {...field}

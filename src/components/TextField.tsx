@@ -11,6 +11,9 @@ import { textStyles, Typography } from './Typography';
 /** Android shows no keyboard for a field that takes focus before its sheet's window has. */
 const FOCUS_DELAY_MS = 150;
 
+/** Shared by all fields, so that one tapped during the delay keeps the focus. */
+let pendingFocus: ReturnType<typeof setTimeout> | undefined;
+
 interface InputBoxProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
   value: string;
@@ -36,8 +39,8 @@ export function InputBox({
 
   useEffect(() => {
     if (!autoFocus) return;
-    const timer = setTimeout(() => box.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
+    pendingFocus = setTimeout(() => box.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(pendingFocus);
   }, [autoFocus]);
 
   const restingBorder = focused ? 'border-silver' : 'border-line';
@@ -59,6 +62,7 @@ export function InputBox({
         textAlignVertical={input.multiline ? 'top' : 'center'}
         {...input}
         onFocus={(event) => {
+          clearTimeout(pendingFocus);
           setFocused(true);
           onFocus?.(event);
         }}

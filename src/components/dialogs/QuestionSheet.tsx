@@ -69,7 +69,6 @@ export function QuestionSheet({ question }: QuestionSheetProps): ReactElement {
       {field && (
         <TextField
           autoFocus
-          selectTextOnFocus
           label={field.label}
           value={typed}
           maxLength={MAX_ANSWER_LENGTH}
