@@ -106,6 +106,8 @@ for (const { name, width, height, textScale } of DISPLAYS) {
 
     let count = 0;
     const check = async (place) => {
+      // A sheet gets its role only once it has faded in.
+      await expect(app.sheet.and(page.locator(':not([role=dialog])'))).toHaveCount(0);
       expect.soft(await page.evaluate(findFaults), place).toEqual([]);
       await page.screenshot({
         path: testInfo.outputPath(`${String(++count).padStart(2, '0')}.png`),
