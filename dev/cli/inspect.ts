@@ -2,8 +2,9 @@ import { openAsBlob } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
+import { byOffset } from '@/base/bytes';
 import { toBootpinError } from '@/base/errors';
-import { byOffset, describeGap, type Build } from '@/firmware/bundle/build';
+import { describeGap, type Build } from '@/firmware/bundle/build';
 import { refuse } from '@/firmware/bundle/limits';
 import type { Readable } from '@/firmware/bundle/member';
 import { surveyFiles, type Survey } from '@/firmware/bundle/survey';

@@ -25,6 +25,14 @@ export function overlaps(a: ByteRange, b: ByteRange): boolean {
   return a.offset < endOf(b) && b.offset < endOf(a);
 }
 
+export function byOffset<Item extends { offset: number }>(items: readonly Item[]): Item[] {
+  return [...items].sort((a, b) => a.offset - b.offset);
+}
+
+export function totalSize(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((sum, item) => sum + item.sizeBytes, 0);
+}
+
 export function alignDown(value: number, step: number): number {
   return Math.floor(value / step) * step;
 }

@@ -1,10 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { alignUp, endOf, type Sha256 } from '@/base/bytes';
+import type { Pause } from '@/base/pacer';
 
 import { imagesIn, type Contents } from './contents';
 import type { Image } from './image';
-import { everySlice, type Pause } from './slices';
+import { everySlice } from './slices';
 
 const CHECKSUM_SEED = 0xef;
 

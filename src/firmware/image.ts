@@ -7,18 +7,8 @@ const SHA256_BYTES = 32;
 const SEGMENT_HEADER_BYTES = 8;
 const CHECKSUM_ROW_BYTES = 16;
 
-type AddressWindow = readonly [start: number, end: number];
-
-/** Where each chip maps flash into its address space. */
 // prettier-ignore
-const FLASH_WINDOWS: Partial<Record<string, readonly AddressWindow[]>> = {
-  ESP8266: [[0x40200000, 0x40300000]],
-  ESP32: [[0x3f400000, 0x3f800000], [0x400d0000, 0x40400000]],
-  'ESP32-S2': [[0x3f000000, 0x3f3f0000], [0x40080000, 0x40b80000]],
-  'ESP32-P4': [[0x40000000, 0x4c000000]],
-};
-// prettier-ignore
-const USUAL_FLASH_WINDOWS: readonly AddressWindow[] = [[0x3c000000, 0x3e000000], [0x42000000, 0x44000000]];
+const USUAL_FLASH_WINDOWS = [[0x3c000000, 0x3e000000], [0x42000000, 0x44000000]];
 
 export interface Segment extends ByteRange {
   loadAddress: number;
@@ -64,7 +54,7 @@ export function parseImage(bytes: Uint8Array, offset: number): Image | null {
 
 /** The ROM loads only RAM segments; an image with flash-mapped ones needs a bootloader. */
 export function isApp({ header, segments }: Image): boolean {
-  const windows = FLASH_WINDOWS[header.chip?.family ?? ''] ?? USUAL_FLASH_WINDOWS;
+  const windows = header.chip?.flashWindows ?? USUAL_FLASH_WINDOWS;
   const isMapped = ({ loadAddress }: Segment): boolean =>
     windows.some(([start, end]) => loadAddress >= start && loadAddress < end);
   return header.app !== null || segments.some(isMapped);

@@ -1,4 +1,4 @@
-import { endOf, overlaps, SECTOR_SIZE, type ByteRange } from '@/base/bytes';
+import { byOffset, type ByteRange, endOf, overlaps, SECTOR_SIZE } from '@/base/bytes';
 import { formatAddress, formatSize } from '@/base/format';
 
 export interface LayoutItem extends ByteRange {
@@ -21,7 +21,7 @@ export function checkLayout(
     return [{ code: 'empty', entryIds: [], text: 'A layout needs at least one enabled entry.' }];
   }
   const problems: LayoutProblem[] = [];
-  const sorted = [...entries].sort((a, b) => a.offset - b.offset);
+  const sorted = byOffset(entries);
   sorted.forEach((entry, index) => {
     const { id, name, offset } = entry;
     const end = formatAddress(endOf(entry));

@@ -1,7 +1,5 @@
 import { KIB } from '@/base/bytes';
-
-/** Yields the JS thread, so that Cancel and the progress bar stay live. */
-export type Pause = () => Promise<void>;
+import type { Pause } from '@/base/pacer';
 
 /** A loop over this many bytes, a word at a time, takes a few milliseconds without a JIT. */
 const SLICE_BYTES = 128 * KIB;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { KEEP_OPTIONS, type FlashOptions } from '@/firmware/flashOptions';
+import { layoutContent } from '@/storage/layouts';
 import type { SavedLayout } from '@/storage/schemas';
 
 /** How a job is run, as opposed to what it writes. */
@@ -55,15 +56,10 @@ export function draftOfLayout(
   return { layoutId: id, options: { flashMode, flashFreq, flashSize }, entries };
 }
 
-function fingerprint({ options, entries }: Pick<StudioDraft, 'options' | 'entries'>): string {
-  const rows = entries.map(({ offset, firmwareId, enabled }) => [offset, firmwareId, enabled]);
-  return JSON.stringify([options.flashMode, options.flashFreq, options.flashSize, rows]);
-}
-
 export function hasUnsavedChanges(draft: StudioDraft, layouts: readonly SavedLayout[]): boolean {
   const saved = layouts.find(({ id }) => id === draft.layoutId);
   return saved
-    ? fingerprint(draftOfLayout(saved)) !== fingerprint(draft)
+    ? layoutContent(saved) !== layoutContent({ ...draft.options, entries: [...draft.entries] })
     : draft.entries.length > 0;
 }
 

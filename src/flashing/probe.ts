@@ -1,6 +1,6 @@
 import { type ByteRange, endOf, isErased } from '@/base/bytes';
+import { createPacer } from '@/base/pacer';
 import type { Board } from '@/esp/connection';
-import { createPacer } from '@/esp/pacer';
 import { blankRegion, BLOCK_SIZE, type Region, splitRegion } from '@/esp/region';
 
 import type { FlashDeps } from './deps';

@@ -11,3 +11,8 @@ export function safeFileName(name: string): string {
   const shortStem = [...stem].slice(0, MAX_STEM_LENGTH).join('');
   return (shortStem.replace(/[._]+$/, '') || 'file') + extension;
 }
+
+/** A Library item can be renamed to anything, but flashing tools expect a `.bin`. */
+export function withBinExtension(name: string): string {
+  return `${name.replace(/\.bin$/i, '')}.bin`;
+}

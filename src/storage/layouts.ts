@@ -8,6 +8,17 @@ import { newId } from './ids';
 import type { Layout, LayoutEntry, LayoutInput, Profile, SavedLayout } from './schemas';
 import type { Tables } from './tables';
 
+/** Equal for two layouts that would flash the same, whatever their names. */
+export function layoutContent({
+  flashMode,
+  flashFreq,
+  flashSize,
+  entries,
+}: Omit<LayoutInput, 'name'>): string {
+  const rows = entries.map(({ offset, firmwareId, enabled }) => [offset, firmwareId, enabled]);
+  return JSON.stringify([flashMode, flashFreq, flashSize, rows]);
+}
+
 export function putLayout(
   { layouts, layoutEntries, firmware, clock }: Tables,
   change: Transaction,

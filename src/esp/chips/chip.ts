@@ -11,6 +11,8 @@ export interface Chip {
   bootGpio: number;
 
   bootloaderOffset: number;
+  /** Where it maps flash into its address space, if not where most chips do. */
+  flashWindows?: readonly (readonly [start: number, end: number])[];
   /** The low and high half of an image's fourth byte, by esptool's names for the values. */
   flashFreqCodes: Partial<Record<string, number>>;
   flashSizeCodes: Partial<Record<string, number>>;

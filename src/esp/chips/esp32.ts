@@ -18,6 +18,10 @@ export const esp32: Chip = {
   magic: 0x00f01d83,
   bootGpio: 0,
   bootloaderOffset: 0x1000,
+  flashWindows: [
+    [0x3f400000, 0x3f800000],
+    [0x400d0000, 0x40400000],
+  ],
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,
 

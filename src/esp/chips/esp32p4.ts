@@ -45,6 +45,7 @@ export const esp32p4: Chip = {
   imageId: 18,
   bootGpio: 35,
   bootloaderOffset: 0x2000,
+  flashWindows: [[0x40000000, 0x4c000000]],
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,
 

@@ -18,6 +18,10 @@ export const esp32s2: Chip = {
   magic: 0x000007c6,
   bootGpio: 0,
   bootloaderOffset: 0x1000,
+  flashWindows: [
+    [0x3f000000, 0x3f3f0000],
+    [0x40080000, 0x40b80000],
+  ],
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: FLASH_SIZE_CODES,
 

@@ -9,6 +9,7 @@ export const esp8266: Chip = {
   magic: 0xfff0c101,
   bootGpio: 0,
   bootloaderOffset: 0,
+  flashWindows: [[0x40200000, 0x40300000]],
   flashFreqCodes: FLASH_FREQ_CODES,
   flashSizeCodes: { '512KB': 0, '256KB': 1, '1MB': 2, '2MB': 3, '4MB': 4, '8MB': 8, '16MB': 9 },
 

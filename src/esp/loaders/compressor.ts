@@ -2,7 +2,7 @@ import { constants, Deflate } from 'pako';
 
 import { KIB } from '@/base/bytes';
 import type { Clock } from '@/base/clock';
-import { createPacer, type Pause } from '@/esp/pacer';
+import { createPacer, type Pause } from '@/base/pacer';
 import { contentsOf, partOf, type Region } from '@/esp/region';
 
 /** Level 9 takes up to twice as long, for 0.1% fewer bytes. */

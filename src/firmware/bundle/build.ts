@@ -48,10 +48,6 @@ export function listNames(names: readonly string[]): string {
   return names.slice(0, MAX_NAMES_LISTED).join(', ') + (others > 0 ? ` and ${others} more` : '');
 }
 
-export function byOffset<Item extends { offset: number }>(items: readonly Item[]): Item[] {
-  return [...items].sort((a, b) => a.offset - b.offset);
-}
-
 export interface Target {
   chipFamily?: string;
   link?: Build['link'];

@@ -1,9 +1,9 @@
-import { endOf, MIB } from '@/base/bytes';
+import { byOffset, endOf, MIB } from '@/base/bytes';
 import { baseName, folderOf, nameKey, pathKey, stemOf } from '@/firmware/command/paths';
 import { MAX_PARTS } from '@/firmware/command/recipe';
 import { DEFAULT_TABLE_OFFSET } from '@/firmware/partitions';
 
-import { byOffset, completeFirst, memberOf, type Build, type Part } from './build';
+import { completeFirst, memberOf, type Build, type Part } from './build';
 import { partFinder } from './findParts';
 import { isLayoutFile, type LayoutText } from './layoutTexts';
 import { MAX_BUILDS, refuse } from './limits';

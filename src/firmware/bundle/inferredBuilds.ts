@@ -1,4 +1,4 @@
-import { alignUp, SECTOR_SIZE } from '@/base/bytes';
+import { alignUp, byOffset, SECTOR_SIZE } from '@/base/bytes';
 import { formatAddress } from '@/base/format';
 import { baseName, folderOf, stemOf } from '@/firmware/command/paths';
 import { emptyRecipe } from '@/firmware/command/recipe';
@@ -13,7 +13,7 @@ import {
   type Partition,
 } from '@/firmware/partitions';
 
-import { byOffset, listNames, type Build } from './build';
+import { listNames, type Build } from './build';
 import { closestTo, projectKey, shareOut } from './companions';
 import { groupBy } from './lists';
 import { projectWords } from './names';

@@ -1,13 +1,12 @@
 import { strFromU8 } from 'fflate';
 
-import { KIB } from '@/base/bytes';
+import { byOffset, KIB } from '@/base/bytes';
 import { findCommands, readArgumentFile } from '@/firmware/command/findCommands';
 import { baseName, segmentsOf } from '@/firmware/command/paths';
 import { emptyRecipe } from '@/firmware/command/recipe';
 import { hasMagic } from '@/firmware/fields';
 import { refusalFor } from '@/firmware/foreign';
 
-import { byOffset } from './build';
 import { readJobFile, type JobRecipe } from './jobFile';
 import { readJsonLayout } from './jsonLayouts';
 import { MAX_ARCHIVED_TEXT_BYTES, MAX_TEXT_BYTES } from './limits';

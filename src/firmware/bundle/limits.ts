@@ -21,7 +21,3 @@ export function refuse(message: string): never {
 export function refuseDamaged(name: string): never {
   refuse(`${name} is damaged or was cut short. Download it again.`);
 }
-
-export function totalSize(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
-}

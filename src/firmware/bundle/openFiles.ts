@@ -1,12 +1,12 @@
 import { Gunzip } from 'fflate';
 
-import { viewOf } from '@/base/bytes';
+import { totalSize, viewOf } from '@/base/bytes';
 import { formatSize } from '@/base/format';
+import type { Pause } from '@/base/pacer';
 import { stemOf } from '@/firmware/command/paths';
 import { containerOf } from '@/firmware/foreign';
-import type { Pause } from '@/firmware/slices';
 
-import { MAX_ARCHIVE_BYTES, MAX_HELD_BYTES, refuse, refuseDamaged, totalSize } from './limits';
+import { MAX_ARCHIVE_BYTES, MAX_HELD_BYTES, refuse, refuseDamaged } from './limits';
 import { plainMember, readableBytes, readRange, type Member, type Readable } from './member';
 import { packedMember } from './packed';
 import { listZip } from './zip';

@@ -1,8 +1,8 @@
 import { buf as crc32 } from 'crc-32';
 
 import { KIB, type ByteRange } from '@/base/bytes';
+import type { Pause } from '@/base/pacer';
 import { baseName } from '@/firmware/command/paths';
-import type { Pause } from '@/firmware/slices';
 
 import { refuseDamaged } from './limits';
 import { readRange, type Member, type Readable } from './member';

@@ -1,6 +1,6 @@
 import { formatSize } from '@/base/format';
+import type { Pause } from '@/base/pacer';
 import { baseName, stemOf } from '@/firmware/command/paths';
-import type { Pause } from '@/firmware/slices';
 
 import { listNames, type Build } from './build';
 import { describedBuilds, namesFileAtHand } from './describedBuilds';

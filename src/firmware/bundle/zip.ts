@@ -5,9 +5,9 @@ import { Inflate, strFromU8 } from 'fflate';
 import { KIB, viewOf } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
 import { formatSize } from '@/base/format';
+import type { Pause } from '@/base/pacer';
 import { baseName, segmentsOf } from '@/firmware/command/paths';
 import { hasMagic } from '@/firmware/fields';
-import type { Pause } from '@/firmware/slices';
 
 import { MAX_ARCHIVE_ENTRIES, MAX_UNPACKED_BYTES, refuse, refuseDamaged } from './limits';
 import { readRange, type Member, type Readable } from './member';

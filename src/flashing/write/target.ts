@@ -1,4 +1,4 @@
-import { alignUp, type ByteRange, endOf, overlaps, SECTOR_SIZE } from '@/base/bytes';
+import { alignUp, byOffset, type ByteRange, endOf, overlaps, SECTOR_SIZE } from '@/base/bytes';
 import { blankRegion, partOf, rangeBetween, type Region } from '@/esp/region';
 import { applyFlashOptions } from '@/firmware/patchHeader';
 import type { PlacedJob } from '@/flashing/job';
@@ -16,22 +16,19 @@ export function targetOf(job: PlacedJob, chipFamily: string, flashSizeBytes: num
   }));
   const gaps = job.eraseAll ? without(rangeBetween(0, flashSizeBytes), files) : [];
 
-  return [...files, ...gaps.map(blankRegion)]
-    .flatMap((region) => without(region, job.keptRanges).map((range) => partOf(region, range)))
-    .sort(byOffset);
+  const regions = [...files, ...gaps.map(blankRegion)].flatMap((region) =>
+    without(region, job.keptRanges).map((range) => partOf(region, range)),
+  );
+  return byOffset(regions);
 }
 
 function without(range: ByteRange, holes: readonly ByteRange[]): ByteRange[] {
   const rest: ByteRange[] = [];
   let start = range.offset;
-  for (const hole of holes.filter((other) => overlaps(range, other)).sort(byOffset)) {
+  for (const hole of byOffset(holes.filter((other) => overlaps(range, other)))) {
     rest.push(rangeBetween(start, hole.offset));
     start = Math.max(start, endOf(hole));
   }
   rest.push(rangeBetween(start, endOf(range)));
   return rest.filter(({ sizeBytes }) => sizeBytes > 0);
-}
-
-function byOffset(a: ByteRange, b: ByteRange): number {
-  return a.offset - b.offset;
 }

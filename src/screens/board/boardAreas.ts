@@ -1,4 +1,4 @@
-import { endOf, SECTOR_SIZE } from '@/base/bytes';
+import { byOffset, endOf, SECTOR_SIZE } from '@/base/bytes';
 import type { MapRegion } from '@/components/flashMap/regions';
 import type { BoardLayout } from '@/firmware/boardLayout';
 import { appTitle } from '@/firmware/imageHeader';
@@ -46,7 +46,7 @@ export function areasOf(layout: BoardLayout): BoardArea[] {
       canBackUp: fits && sizeBytes > 0,
     };
   });
-  return [...unlisted, ...listed].sort((a, b) => a.offset - b.offset);
+  return byOffset([...unlisted, ...listed]);
 }
 
 function contentOf(partition: Partition, { apps }: BoardLayout): string {

@@ -1,4 +1,4 @@
-import { endOf } from '@/base/bytes';
+import { byOffset, endOf, totalSize } from '@/base/bytes';
 import { ERROR_HELP, type BootpinError, type ErrorCode } from '@/base/errors';
 import { formatSize } from '@/base/format';
 import type { BadgeProps } from '@/components/Badge';
@@ -17,7 +17,7 @@ const FIRST_APP_ADDRESS = 0x10000;
 
 /** Names a flash by its app, since every layout begins with the same bootloader.bin. */
 export function recordTitle({ entries }: FlashRecord): string {
-  const byAddress = [...entries].sort((a, b) => a.offset - b.offset);
+  const byAddress = byOffset(entries);
   const app = byAddress.find((entry) => endOf(entry) > FIRST_APP_ADDRESS);
   return (app ?? byAddress.at(0))?.firmwareName ?? 'No firmware';
 }
@@ -28,10 +28,6 @@ export function writeSummary({ entries, keptRanges, bytesSkipped }: FlashRecord)
   if (written <= 0) return `All ${formatSize(bytesSkipped)} already matched`;
   const matched = bytesSkipped > 0 ? `, ${formatSize(bytesSkipped)} already matched` : '';
   return `Wrote ${formatSize(written)}${matched}`;
-}
-
-function totalSize(parts: readonly { sizeBytes: number }[]): number {
-  return parts.reduce((sum, part) => sum + part.sizeBytes, 0);
 }
 
 function isErrorCode(code: string): code is ErrorCode {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { totalSize } from '@/base/bytes';
 import { formatAddress, formatCount, formatSize } from '@/base/format';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -11,7 +12,6 @@ import { StateCard } from '@/components/StateCard';
 import { SearchField } from '@/components/TextField';
 import { Typography } from '@/components/Typography';
 import { isComplete, memberOf, rankBuilds, type Build } from '@/firmware/bundle/build';
-import { totalSize } from '@/firmware/bundle/limits';
 import { folderOf } from '@/firmware/command/paths';
 import { kindLabel } from '@/firmware/describe';
 import { useTargetBoard } from '@/hooks/useBoard';

@@ -3,6 +3,7 @@ import type { SourceFile } from '@/base/sourceFile';
 import { confirm, toast } from '@/components/dialogs/dialogs';
 import { containerOf, refusalFor } from '@/firmware/foreign';
 import type { Runtime } from '@/runtime';
+import { withBinExtension } from '@/storage/fileNames';
 import { checkFirmwareSize } from '@/storage/limits';
 import type { Firmware } from '@/storage/schemas';
 
@@ -22,7 +23,7 @@ export async function shareFirmware(
       danger: true,
     }));
   if (!agreed) return;
-  const fileName = `${firmware.name.replace(/\.bin$/i, '')}.bin`;
+  const fileName = withBinExtension(firmware.name);
   const path = await storage.stageExport(fileName, await storage.library.read(firmware.id));
   await services.shareFile(path, 'application/octet-stream');
 }

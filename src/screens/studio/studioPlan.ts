@@ -1,4 +1,4 @@
-import { endOf, MIB } from '@/base/bytes';
+import { endOf, MIB, totalSize } from '@/base/bytes';
 import { formatCount, formatSize } from '@/base/format';
 import { flashSizeInBytes } from '@/firmware/flashOptions';
 import { checkLayout } from '@/firmware/layoutCheck';
@@ -51,11 +51,10 @@ export function planStudio(
   if (enabledRows.some(({ isMissing }) => isMissing))
     return { ...plan, ...notReady('A file is missing') };
 
-  const total = enabledRows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return {
     ...plan,
     request: draft,
-    summary: `${formatCount(enabledRows.length, 'file')} · ${formatSize(total)}`,
+    summary: `${formatCount(enabledRows.length, 'file')} · ${formatSize(totalSize(enabledRows))}`,
   };
 }
 

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { sleep, type Clock } from '@/base/clock';
+import type { Clock } from '@/base/clock';
 import { BootpinError, toBootpinError } from '@/base/errors';
+import { createPacer, type Pause } from '@/base/pacer';
 
 import type { Step } from './steps';
 
@@ -17,7 +18,7 @@ export class Dialogue {
   private readonly clock: Clock;
   private queue: Promise<unknown> = Promise.resolve();
   private phase: 'working' | 'cancelled' | 'saving' = 'working';
-  private yieldedAt = 0;
+  private pace?: Pause;
   private busyStep: Step | null = null;
   private abandonQuestion?: () => void;
   private cancelBusyTimer?: () => void;
@@ -30,7 +31,7 @@ export class Dialogue {
     const result = this.queue
       .then(() => {
         this.phase = 'working';
-        this.yieldedAt = this.clock.now();
+        this.pace = createPacer(this.clock, YIELD_EVERY_MS);
         return work();
       })
       .finally(() => this.show(null));
@@ -56,10 +57,7 @@ export class Dialogue {
 
   /** Call it often in long work: now and then it lets the screen draw and Cancel be heard. */
   readonly pause = async (): Promise<void> => {
-    if (this.clock.now() - this.yieldedAt >= YIELD_EVERY_MS) {
-      await sleep(this.clock, 0);
-      this.yieldedAt = this.clock.now();
-    }
+    await this.pace?.();
     this.stopIfCancelled();
   };
 

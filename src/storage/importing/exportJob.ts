@@ -2,6 +2,7 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import { concatBytes, KIB } from '@/base/bytes';
 import { BootpinError } from '@/base/errors';
+import type { Pause } from '@/base/pacer';
 import { JOB_FILE, type JobFile } from '@/firmware/bundle/jobFile';
 import { refuse } from '@/firmware/bundle/limits';
 import {
@@ -11,10 +12,9 @@ import {
   type CommandJob,
 } from '@/firmware/command/preview';
 import { KEEP_OPTIONS } from '@/firmware/flashOptions';
-import type { Pause } from '@/firmware/slices';
 import { suggestAddress } from '@/firmware/suggestAddress';
 import type { StoredPath } from '@/storage/backends';
-import { safeFileName } from '@/storage/fileNames';
+import { safeFileName, withBinExtension } from '@/storage/fileNames';
 import { checkFirmwareSize } from '@/storage/limits';
 import type { Firmware } from '@/storage/schemas';
 import type { Storage } from '@/storage/storage';
@@ -91,7 +91,7 @@ async function exportedFiles(
   checkTotalSize(handover.entries.map(({ firmware }) => firmware));
   const named = handover.entries.map(({ offset, enabled, firmware }) => {
     checkFirmwareSize(firmware.name, firmware.sizeBytes);
-    const fileName = safeFileName(`${firmware.name.replace(/\.bin$/i, '')}.bin`);
+    const fileName = safeFileName(withBinExtension(firmware.name));
     return { offset, enabled, firmware, md5: firmware.md5, name: fileName };
   });
   const paths = pathsFor(named);

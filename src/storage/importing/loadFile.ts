@@ -1,6 +1,6 @@
-import type { Md5 } from '@/base/bytes';
+import { type Md5, totalSize } from '@/base/bytes';
 import { formatSize } from '@/base/format';
-import { MAX_HELD_BYTES, refuse, totalSize } from '@/firmware/bundle/limits';
+import { MAX_HELD_BYTES, refuse } from '@/firmware/bundle/limits';
 import type { Member } from '@/firmware/bundle/member';
 import { baseName } from '@/firmware/command/paths';
 import { describeFirmware } from '@/firmware/describe';

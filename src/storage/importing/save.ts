@@ -1,4 +1,5 @@
 import type { JobFile } from '@/firmware/bundle/jobFile';
+import { layoutContent } from '@/storage/layouts';
 import type { Firmware, LayoutInput, NewFirmware, Profile, ProfileInput } from '@/storage/schemas';
 import type { NewBundle, SavedBundle, Storage } from '@/storage/storage';
 
@@ -76,11 +77,6 @@ async function reuseOr(
 ): Promise<NewBundle['files'][number]> {
   const existing = storage.library.findDuplicate(file.md5) ?? (await mendMissing(file, storage));
   return existing ? { existingId: existing.id } : file;
-}
-
-function layoutContent({ flashMode, flashFreq, flashSize, entries }: LayoutInput): string {
-  const rows = entries.map(({ offset, firmwareId, enabled }) => [offset, firmwareId, enabled]);
-  return JSON.stringify([flashMode, flashFreq, flashSize, rows]);
 }
 
 function profileContent(profile: ProfileInput | Profile): string {

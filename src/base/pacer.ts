@@ -1,4 +1,4 @@
-import { type Clock, sleep } from '@/base/clock';
+import { type Clock, sleep } from './clock';
 
 /** Half a display frame: the piece of work then under way may take as long again. */
 const TURN_MS = 8;
@@ -7,10 +7,10 @@ const TURN_MS = 8;
 export type Pause = () => Promise<void>;
 
 /** The pause costs nothing until the work has had the JS thread for a whole turn. */
-export function createPacer(clock: Clock): Pause {
+export function createPacer(clock: Clock, turnMs = TURN_MS): Pause {
   let turnStartedAt = clock.now();
   return async () => {
-    if (clock.now() - turnStartedAt < TURN_MS) return;
+    if (clock.now() - turnStartedAt < turnMs) return;
     await sleep(clock, 0);
     turnStartedAt = clock.now();
   };
